@@ -1,0 +1,33 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+];
+
+/** Tests in `.test.tsx` render components, so they run once under each platform preset. */
+function createProject(displayName, platform, testMatch) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName,
+    preset: `jest-expo/${platform}`,
+    roots: ['src', 'test', 'dev', 'bench', 'scripts'].map((directory) => `<rootDir>/${directory}`),
+    testMatch,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    transform: { ...transform, '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+  };
+}
+
+module.exports = {
+  testTimeout: 180_000,
+  projects: [
+    createProject('ios', 'ios', ['**/*.test.ts', '**/*.test.tsx']),
+    createProject('android', 'android', ['**/*.test.tsx']),
+  ],
+};
