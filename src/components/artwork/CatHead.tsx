@@ -1,6 +1,6 @@
 import { Circle, G, Path } from 'react-native-svg';
 
-import { FACE_PATHS, FACE_SIZE, MOUTH_PATH } from './catFacePaths';
+import { CLOSED_EYES_PATH, FACE_PATHS, FACE_SIZE, MOUTH_PATH } from './catFacePaths';
 import { COATS, FACE_COLORS, type Coat } from './illustrationColors';
 import { Stroke } from './Stroke';
 
@@ -19,7 +19,7 @@ type CatHeadProps = {
 const BASE_SCALE = 0.76;
 const MUZZLE_PATH =
   'M50 57C45 57 43 63 37 67C31 71 29 80 33 88Q41 90 50 90Q59 90 67 88C71 80 69 71 63 67C57 63 55 57 50 57Z';
-const CLOSED_EYES_PATH = 'M25.5 59.5Q32 51.5 38.5 59.5M61.5 59.5Q68 51.5 74.5 59.5';
+const WHISKERS_PATH = 'M25 71Q10 69 -3 72M26 76Q13 77 2 83M75 71Q90 69 103 72M74 76Q87 77 98 83';
 
 export function CatHead({
   x,
@@ -36,7 +36,7 @@ export function CatHead({
     >
       <Path d={FACE_PATHS.head} fill={coat.fur} />
       <Path d={FACE_PATHS.innerEars} fill={FACE_COLORS.innerEar} />
-      <Path d={FACE_PATHS.foreheadMark + FACE_PATHS.cheekStripes} fill={coat.stripe} />
+      <Path d={FACE_PATHS.foreheadStripes + FACE_PATHS.cheekStripes} fill={coat.stripe} />
       <Path d={MUZZLE_PATH} fill={coat.bib} />
       {expression === 'content' ? (
         <Stroke d={CLOSED_EYES_PATH} color={FACE_COLORS.ink} width={3.4} />
@@ -53,6 +53,7 @@ export function CatHead({
         <Stroke d={MOUTH_PATH} color={FACE_COLORS.ink} width={2.2} />
       )}
       <Path d={FACE_PATHS.nose} fill={FACE_COLORS.nose} />
+      <Stroke d={WHISKERS_PATH} color={coat.bib} width={1.5} />
     </G>
   );
 }

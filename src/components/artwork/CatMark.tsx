@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { FACE_PATHS, MARK_CUTOUT_PATH, MARK_MOUTH_WIDTH, MOUTH_PATH } from './catFacePaths';
+import { CAT_MARK } from './catFacePaths';
+import { Stroke } from './Stroke';
 
 type CatMarkProps = { size: number; color: string; backgroundColor: string };
 
@@ -9,17 +10,13 @@ type CatMarkProps = { size: number; color: string; backgroundColor: string };
 export function CatMark({ size, color, backgroundColor }: CatMarkProps) {
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-18 -17 136 136">
-        <Circle cx={50} cy={51} r={68} fill={backgroundColor} />
-        <Path d={FACE_PATHS.head} fill={color} />
-        <Path d={MARK_CUTOUT_PATH} fill={backgroundColor} />
-        <Path
-          d={MOUTH_PATH}
-          fill="none"
-          stroke={backgroundColor}
-          strokeWidth={MARK_MOUTH_WIDTH}
-          strokeLinecap="round"
-        />
+      <Svg width={size} height={size} viewBox="-15 -13 130 130">
+        <Circle cx={50} cy={52} r={65} fill={backgroundColor} />
+        <Path d={CAT_MARK.silhouette} fill={color} />
+        <Path d={CAT_MARK.cutouts} fill={backgroundColor} />
+        {CAT_MARK.lines.map((line) => (
+          <Stroke key={line.d} {...line} color={backgroundColor} />
+        ))}
       </Svg>
     </View>
   );

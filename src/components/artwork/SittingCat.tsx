@@ -12,7 +12,7 @@ type SittingCatProps = {
   coat?: Coat;
   expression?: Expression;
   headTiltDegrees?: number;
-  tailSide?: 'left' | 'right';
+  tailSide?: 'left' | 'right' | 'hidden';
 };
 
 const TAIL_PATH = 'M30 -9C52 -7 63 -18 59 -34C56 -46 54 -56 63 -63';
@@ -47,16 +47,18 @@ export function SittingCat({
 }: SittingCatProps) {
   return (
     <G transform={`translate(${x} ${y}) scale(${scale})`}>
-      <G transform={`scale(${tailSide === 'right' ? 1 : -1} 1)`}>
-        <Stroke d={TAIL_PATH} color={coat.fur} width={12} />
-        <Path
-          d={TAIL_PATH}
-          fill="none"
-          stroke={coat.stripe}
-          strokeWidth={12}
-          strokeDasharray={[0, 22, 5, 8, 5, 8, 5, 8, 5, 99]}
-        />
-      </G>
+      {tailSide !== 'hidden' && (
+        <G transform={`scale(${tailSide === 'right' ? 1 : -1} 1)`}>
+          <Stroke d={TAIL_PATH} color={coat.fur} width={12} />
+          <Path
+            d={TAIL_PATH}
+            fill="none"
+            stroke={coat.stripe}
+            strokeWidth={12}
+            strokeDasharray={[0, 22, 5, 8, 5, 8, 5, 8, 5, 99]}
+          />
+        </G>
+      )}
       <Path d={BODY_PATH} fill={coat.fur} />
       <Path d={BIB_PATH} fill={coat.bib} />
       <Stroke d={LEG_LINES_PATH} color={coat.stripe} width={1.8} />
@@ -64,7 +66,7 @@ export function SittingCat({
       <G transform="scale(-1 1)">
         <BodySide coat={coat} />
       </G>
-      <Path d="M-26.5 -62Q0 -44 26.5 -62L23 -72H-23Z" fill={coat.stripe} opacity={0.3} />
+      <Path d="M-26.5 -62Q0 -46 26.5 -62L23 -72H-23Z" fill={coat.stripe} opacity={0.22} />
       <CatHead x={0} y={-87} coat={coat} expression={expression} tiltDegrees={headTiltDegrees} />
     </G>
   );

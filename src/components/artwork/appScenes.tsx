@@ -2,7 +2,7 @@ import { Circle, G, Path, Rect } from 'react-native-svg';
 
 import { CatHead } from './CatHead';
 import { COATS, OBJECT_COLORS } from './illustrationColors';
-import { GROUND_Y, Heart, Paw, Sparkle } from './sceneParts';
+import { GROUND_Y, Heart, Paw, Sheet, Sparkle } from './sceneParts';
 import { SittingCat } from './SittingCat';
 import { Stroke } from './Stroke';
 
@@ -29,11 +29,11 @@ export function SearchScene() {
 export function PremiumScene() {
   return (
     <>
-      <SittingCat x={64} y={GROUND_Y} scale={0.78} coat={COATS.silver} tailSide="left" headTiltDegrees={-9} />
-      <SittingCat x={120} y={GROUND_Y} scale={1.08} expression="content" />
-      <SittingCat x={176} y={GROUND_Y} scale={0.66} coat={COATS.brown} headTiltDegrees={9} />
+      <SittingCat x={60} y={GROUND_Y} scale={0.74} coat={COATS.silver} tailSide="left" headTiltDegrees={-9} />
+      <SittingCat x={120} y={GROUND_Y} scale={1.04} expression="content" tailSide="hidden" />
+      <SittingCat x={179} y={GROUND_Y} scale={0.64} coat={COATS.brown} headTiltDegrees={9} />
       <Path
-        d="M108 55L105 38L114 44L120 33L126 44L135 38L132 55Z"
+        d="M110 65L107 48L115 54L120 43L125 54L133 48L130 65Z"
         fill={gold}
         stroke={gold}
         strokeWidth={3}
@@ -49,6 +49,7 @@ export function PremiumScene() {
 export function CameraScene() {
   return (
     <>
+      <Path d="M92 84H148L152 104H88Z" fill={COATS.ginger.fur} />
       <CatHead x={120} y={72} scale={1.1} tiltDegrees={5} />
       <Rect x={62} y={102} width={116} height={74} rx={14} fill={green} />
       <Rect x={62} y={124} width={116} height={34} fill={deepGreen} />
@@ -68,19 +69,19 @@ export function CameraScene() {
 export function BackupScene() {
   return (
     <>
-      <G transform="rotate(12 166 100)">
-        <Rect x={148} y={78} width={34} height={44} rx={4} fill={paper} />
-        <Stroke d="M155 88h20M155 96h13" color={mint} width={3.5} />
+      <G transform="rotate(14 166 100)">
+        <Sheet x={149} y={80} width={30} height={42} />
+        <Stroke d="M157 92h14M157 100h9" color={mint} width={3.5} />
       </G>
-      <Path d="M88 90H140L146 116H82Z" fill={COATS.ginger.fur} />
-      <CatHead x={114} y={75} scale={1.05} tiltDegrees={-6} expression="content" />
+      <Path d="M82 90H134L140 116H76Z" fill={COATS.ginger.fur} />
+      <CatHead x={108} y={75} scale={1.05} tiltDegrees={-6} expression="content" />
       <Rect x={64} y={116} width={112} height={60} rx={7} fill={green} />
       <Rect x={58} y={110} width={124} height={16} rx={5} fill={deepGreen} />
       <Rect x={100} y={137} width={40} height={27} rx={6} fill={paper} />
       <Heart x={120} y={150} color={COATS.ginger.stripe} />
-      <Paw x={88} y={112} />
-      <Paw x={140} y={112} />
-      <Sparkle x={54} y={80} scale={0.8} />
+      <Paw x={84} y={112} />
+      <Paw x={132} y={112} />
+      <Sparkle x={50} y={72} scale={0.8} />
       <Sparkle x={168} y={50} scale={0.6} />
     </>
   );

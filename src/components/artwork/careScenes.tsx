@@ -6,7 +6,7 @@ import { GROUND_Y, Heart, Paw, Sheet, Sparkle, TrendChart } from './sceneParts';
 import { SittingCat } from './SittingCat';
 import { Stroke } from './Stroke';
 
-const { green, deepGreen, mint, paper, paperShade, kibble } = OBJECT_COLORS;
+const { green, deepGreen, mint, paper, paperShade, gold, kibble } = OBJECT_COLORS;
 
 export function WelcomeScene() {
   return (
@@ -37,11 +37,11 @@ export function WelcomeScene() {
 export function WeightScene() {
   return (
     <>
-      <Stroke d="M142 116L132 175M178 116L188 175M137 152H183" color={green} width={4} />
-      <Sheet x={112} y={54} width={96} height={68} />
-      <TrendChart x={124} y={70} />
-      <SittingCat x={82} y={GROUND_Y} scale={0.95} tailSide="left" headTiltDegrees={8} />
-      <Sparkle x={132} y={34} scale={0.8} />
+      <Stroke d="M152 116L142 175M184 116L194 175M147 152H189" color={green} width={4} />
+      <Sheet x={122} y={54} width={92} height={68} />
+      <TrendChart x={132} y={70} />
+      <SittingCat x={78} y={GROUND_Y} tailSide="left" headTiltDegrees={8} />
+      <Sparkle x={112} y={34} scale={0.8} />
     </>
   );
 }
@@ -82,14 +82,15 @@ export function BcsScene() {
   return (
     <>
       <SittingCat x={116} y={GROUND_Y} expression="content" headTiltDegrees={5} />
-      <Path d="M77 140Q116 154 155 140L157 152Q116 167 75 152Z" fill={green} />
-      <Stroke d="M78 147C62 150 68 170 48 170H36" color={green} width={11} />
+      <Path d="M76.5 141C58 141 64 166 50 166H34V176H52C72 176 66 152 76 152Z" fill={deepGreen} />
+      <Path d="M77 140Q116 154 155 140L157.5 152Q116 167 74.5 152Z" fill={green} />
+      <Rect x={31} y={165} width={4} height={11} rx={1} fill={gold} />
       <Stroke
-        d="M86 144v5M96 146v3M106 147.5v5M116 148v3M126 147.5v5M136 146v3M146 144v5M40 166v4M48 166v2.5"
+        d="M86 144v5M96 146v3M106 147.5v5M116 148v3M126 147.5v5M136 146v3M146 144v5M41 167v4M48 167v2.5"
         color={paper}
         width={1.5}
       />
-      <G transform="translate(120 30)">
+      <G transform="translate(120 37) scale(0.9)">
         <Sheet x={-46} y={-12} width={92} height={24} />
         {SCORE_MARKER_XS.map((cx) => (
           <Circle key={cx} cx={cx} r={cx === 0 ? 8 : 4} fill={cx === 0 ? green : mint} />
@@ -104,6 +105,7 @@ export function BcsScene() {
 export function ReportScene() {
   return (
     <>
+      <Path d="M95 60H145V78H95Z" fill={COATS.ginger.fur} />
       <CatHead x={120} y={50} tiltDegrees={-5} />
       <Sheet x={70} y={76} width={100} height={99} />
       <Stroke d="M84 96H124" color={deepGreen} width={4.5} />
@@ -112,7 +114,7 @@ export function ReportScene() {
       <Paw x={87} y={77} />
       <Paw x={153} y={77} />
       <Circle cx={170} cy={152} r={16} fill={green} />
-      <Stroke d="M170 145v14M163 152h14" color={paper} width={4.5} />
+      <Heart x={170} y={152} color={paper} scale={1.2} />
       <Sparkle x={50} y={98} scale={0.8} />
       <Sparkle x={186} y={70} scale={0.6} />
     </>

@@ -10,8 +10,10 @@ export const FACE_PATHS = {
   innerEars:
     'M18.5 20.5Q24 23.5 27.5 28.5Q28.3 29.8 27 30.5Q22.5 32.5 19.2 35.5Q17.6 36.7 17.2 34.7Q16.2 28 16.7 21.7Q16.9 19.8 18.5 20.5Z' +
     'M81.5 20.5Q76 23.5 72.5 28.5Q71.7 29.8 73 30.5Q77.5 32.5 80.8 35.5Q82.4 36.7 82.8 34.7Q83.8 28 83.3 21.7Q83.1 19.8 81.5 20.5Z',
-  foreheadMark:
-    'M35.5 46Q36 37 39.5 31Q41.3 28.2 43.5 30.7L50 38L56.5 30.7Q58.7 28.2 60.5 31Q64 37 64.5 46Q64 48.5 62.3 46.4Q59.5 42.5 57.7 38L51.5 45.5Q50 47.2 48.5 45.5L42.3 38Q40.5 42.5 37.7 46.4Q36 48.5 35.5 46Z',
+  foreheadStripes:
+    'M38 31.5Q40.5 28.8 42 31.5Q41.5 39 38.5 45.5Q37.3 47.3 36.7 45.3Q35.5 37.5 38 31.5Z' +
+    'M46.8 30.5Q50 27.5 53.2 30.5Q53.2 38 51 43Q50 44.8 49 43Q46.8 38 46.8 30.5Z' +
+    'M62 31.5Q59.5 28.8 58 31.5Q58.5 39 61.5 45.5Q62.7 47.3 63.3 45.3Q64.5 37.5 62 31.5Z',
   cheekStripes:
     'M5.4 56Q13 56 19 59.5Q20.2 60.7 18.6 61.1Q12 62.2 5 61.5Q5 58.7 5.4 56ZM5.7 66.5Q13 65.2 19.5 66.2Q21 66.9 19.7 67.8Q14 71 7.7 71.7Q6.4 69.2 5.7 66.5Z' +
     'M94.6 56Q87 56 81 59.5Q79.8 60.7 81.4 61.1Q88 62.2 95 61.5Q95 58.7 94.6 56ZM94.3 66.5Q87 65.2 80.5 66.2Q79 66.9 80.3 67.8Q86 71 92.3 71.7Q93.6 69.2 94.3 66.5Z',
@@ -19,10 +21,17 @@ export const FACE_PATHS = {
   nose: 'M46.5 63.5H53.5Q56.5 63.8 54.8 66.3L51.5 69.8Q50 71.2 48.5 69.8L45.2 66.3Q43.5 63.8 46.5 63.5Z',
 };
 
-/** The mouth is an open path, drawn with a round stroke. */
+/** Open paths, drawn with a round stroke. */
 export const MOUTH_PATH = 'M50 69V71C50 77 42.5 78 40.5 73.5M50 71C50 77 57.5 78 59.5 73.5';
+export const CLOSED_EYES_PATH = 'M25.5 59.5Q32 51.5 38.5 59.5M61.5 59.5Q68 51.5 74.5 59.5';
 
-/** The shapes that the one-colour mark removes from the head. */
-export const MARK_CUTOUT_PATH =
-  FACE_PATHS.innerEars + FACE_PATHS.foreheadMark + FACE_PATHS.eyes + FACE_PATHS.nose;
-export const MARK_MOUTH_WIDTH = 3;
+/** The one-colour mark: `silhouette` without the filled `cutouts` and the stroked `lines`. */
+export const CAT_MARK = {
+  silhouette: FACE_PATHS.head,
+  cutouts: FACE_PATHS.innerEars + FACE_PATHS.foreheadStripes + FACE_PATHS.nose,
+  lines: [
+    { d: CLOSED_EYES_PATH, width: 5 },
+    { d: MOUTH_PATH, width: 3.2 },
+    { d: 'M4 62L18 64.5M6 73L19.5 71M96 62L82 64.5M94 73L80.5 71', width: 3 },
+  ],
+};

@@ -11,9 +11,9 @@ export const FACE_COLORS = { ink: '#3A2A22', nose: '#DD6F66', innerEar: '#FBD0C0
 
 /** Objects keep their colours too: paper stays white and a bowl stays green in the dark scheme. */
 export const OBJECT_COLORS = {
-  green: '#2E8C79',
-  deepGreen: '#17695A',
-  mint: '#A9DECE',
+  green: '#3FA58F',
+  deepGreen: '#217D6B',
+  mint: '#B4E3D4',
   paper: '#FFFFFF',
   paperShade: '#DDE6E1',
   gold: '#F4C152',

@@ -15,7 +15,7 @@ export function Backdrop() {
   const colors = useColors();
   return (
     <>
-      <Path d={`M54.5 ${GROUND_Y}A97 97 0 1 1 185.5 ${GROUND_Y}Z`} fill={colors.primaryTint} />
+      <Path d={`M54.5 ${GROUND_Y}A97 97 0 1 1 185.5 ${GROUND_Y}Z`} fill={colors.primaryTint} opacity={0.7} />
       <Stroke
         d={`M26 ${GROUND_Y + 1}H214M12 ${GROUND_Y + 1}H18M222 ${GROUND_Y + 1}H228`}
         color={colors.primary}
