@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { listEquivalentBarcodes, normalizeBarcode } from './barcode';
 
 const DIGITS = [...'0123456789'];

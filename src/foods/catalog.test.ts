@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { z } from 'zod';
+
 import { normalizeBarcode } from './barcode';
 import { FOOD_CATALOG } from './catalog';
 import { isPlausibleDensity } from './energy';

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { convertToKcalPer100g, isPlausibleDensity } from './energy';
 
 describe('convertToKcalPer100g', () => {

@@ -8,7 +8,7 @@ export const FOOD_TYPE_LABELS: Record<FoodType, string> = { dry: 'Dry', wet: 'We
 
 export const KCAL_PER_100G_RANGE = { min: 1, max: 700 };
 
-export interface Food {
+export type Food = {
   id: string;
   /** `scanned` and `custom` foods belong to the owner; a `scanned` one was created after a lookup miss. */
   source: 'builtin' | 'scanned' | 'custom';
@@ -26,4 +26,4 @@ export interface Food {
   /** A hidden food is excluded from search and lookup, and exists only because meals reference it. */
   hidden: boolean;
   updatedAt: string;
-}
+};

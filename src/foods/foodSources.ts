@@ -1,4 +1,4 @@
-export interface FoodSource {
+export type FoodSource = {
   /** The value of `source` in assets/foods.json. An entry with two sources joins them with "+". */
   id: string;
   name: string;
@@ -7,7 +7,7 @@ export interface FoodSource {
   licenseName: string;
   /** The notice that the license requires the app to reproduce. */
   licenseNotice: string;
-}
+};
 
 const BSD_NOTICE = [
   'BSD 3-Clause License',

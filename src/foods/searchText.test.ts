@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+
 import { buildSearchText, splitSearchTerms } from './searchText';
 
 describe('splitSearchTerms', () => {
