@@ -52,7 +52,21 @@ export const TYPOGRAPHY = {
   body: { fontSize: 16, lineHeight: 22, fontFamily: FONTS.regular },
   label: { fontSize: 14, lineHeight: 20, fontFamily: FONTS.regular },
   caption: { fontSize: 12, lineHeight: 16, fontFamily: FONTS.regular },
+  control: { fontSize: 13, lineHeight: 17, fontFamily: FONTS.semibold },
 } as const;
+
+export type TextVariant = keyof typeof TYPOGRAPHY;
+
+/** Limits of the system's text scale: large type grows less, and `control` labels share one row. */
+export const MAX_FONT_SCALES: Record<TextVariant, number> = {
+  metric: 1.25,
+  title: 1.4,
+  heading: 1.7,
+  body: 2,
+  label: 2,
+  caption: 2,
+  control: 1.3,
+};
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const GUTTER = SPACING.lg;

@@ -1,0 +1,3 @@
+export function PhoneReportPreview() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { BarcodeCamera } from '../barcodeCamera';
+
+export function createPhoneBarcodeCamera(): BarcodeCamera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentPicker } from '../documentPicker';
+
+export function createPhoneDocumentPicker(): DocumentPicker {
+  return {};
+}

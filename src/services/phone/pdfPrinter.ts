@@ -1,0 +1,5 @@
+import type { PdfPrinter } from '../pdfPrinter';
+
+export function createPhonePdfPrinter(): PdfPrinter {
+  return {};
+}

@@ -1,0 +1,3 @@
+export type ShareSheet = {
+  shareFile(uri: string, fileType: 'pdf' | 'json'): Promise<void>;
+};
