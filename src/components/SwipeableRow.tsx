@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { useColors } from '../theme/useColors';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+import { Touchable } from './Touchable';
+
+type Props = ListRowProps & {
+  /** The accessible name of the delete action, such as "Delete weigh-in of Jan 3". */
+  deleteLabel: string;
+  /** Without it the row does not swipe, as for a read-only cat. */
+  onDelete?: () => void;
+};
+
+/** A row that reveals Delete on a swipe. Screen readers get it as a custom action. */
+export function SwipeableRow({ deleteLabel, onDelete, ...rowProps }: Props) {
+  const colors = useColors();
+  if (!onDelete) return <ListRow {...rowProps} />;
+
+  const renderDeleteButton = (_progress: unknown, _translation: unknown, swipeable: SwipeableMethods) => (
+    <Touchable
+      aria-label={deleteLabel}
+      onPress={() => {
+        swipeable.close();
+        onDelete();
+      }}
+      style={[styles.deleteButton, { backgroundColor: colors.dangerTint }]}
+    >
+      <Icon name="trash-outline" size={20} color="danger" />
+      <AppText variant="control" color="danger">
+        Delete
+      </AppText>
+    </Touchable>
+  );
+
+  return (
+    <ReanimatedSwipeable overshootRight={false} renderRightActions={renderDeleteButton}>
+      <View style={{ backgroundColor: colors.background }}>
+        <ListRow
+          {...rowProps}
+          accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
+          onAccessibilityAction={onDelete}
+        />
+      </View>
+    </ReanimatedSwipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  deleteButton: { width: 88, alignItems: 'center' },
+});
