@@ -1,0 +1,1 @@
+export { BcsScreen as default } from '../../src/bcs/BcsScreen';

@@ -1,0 +1,1 @@
+export { CalorieTargetScreen as default } from '../src/calories/CalorieTargetScreen';

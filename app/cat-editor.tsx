@@ -1,0 +1,1 @@
+export { CatEditorScreen as default } from '../src/cats/editor/CatEditorScreen';

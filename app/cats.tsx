@@ -1,0 +1,1 @@
+export { CatSwitcherScreen as default } from '../src/cats/switcher/CatSwitcherScreen';

@@ -1,0 +1,1 @@
+export { FoodEditorScreen as default } from '../src/foods/FoodEditorScreen';

@@ -1,0 +1,1 @@
+export { LogBcsScreen as default } from '../src/bcs/LogBcsScreen';

@@ -1,0 +1,1 @@
+export { MealAmountScreen as default } from '../src/meals/MealAmountScreen';

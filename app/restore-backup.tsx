@@ -1,0 +1,1 @@
+export { RestoreBackupScreen as default } from '../src/backup/RestoreBackupScreen';

@@ -1,0 +1,3 @@
+export function BcsScreen() {
+  return null;
+}

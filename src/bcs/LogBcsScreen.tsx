@@ -1,0 +1,3 @@
+export function LogBcsScreen() {
+  return null;
+}

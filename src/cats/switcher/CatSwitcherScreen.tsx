@@ -1,0 +1,3 @@
+export function CatSwitcherScreen() {
+  return null;
+}

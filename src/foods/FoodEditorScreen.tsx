@@ -1,0 +1,3 @@
+export function FoodEditorScreen() {
+  return null;
+}

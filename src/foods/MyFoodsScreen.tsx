@@ -1,0 +1,3 @@
+export function MyFoodsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogMealScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MealAmountScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReadOnlyBanner(_props: { cat: import('../cats/cat').Cat }) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WeightAlerts(_props: { cat: import('../cats/cat').Cat }) {
+  return null;
+}
