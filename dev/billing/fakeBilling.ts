@@ -1,0 +1,5 @@
+import type { KeyValueStorage } from '../../src/services/keyValueStorage';
+
+export function createFakeBilling(_storeAccount: KeyValueStorage) {
+  return {};
+}

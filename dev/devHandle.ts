@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+
+import type { DataContext } from '../src/services/dataContext';
+import type { DevServices } from './devServices';
+import { loadScenario, type ScenarioName } from './scenarios/scenarios';
+import { seedCat, type CatSeed } from './scenarios/seedCat';
+import { setTextScale } from './standIns/textScale';
+
+/** What Playwright reaches as `tabbyweight` in the page. */
+export function createDevHandle(services: DevServices & DataContext) {
+  return {
+    services,
+    router,
+    setTextScale,
+    loadScenario: (name: ScenarioName) => loadScenario(services, name),
+    seedCat: (seed: CatSeed) => seedCat(services, seed),
+  };
+}
+
+declare global {
+  var tabbyweight: ReturnType<typeof createDevHandle>;
+}

@@ -1,0 +1,5 @@
+import type { BarcodeCamera } from '../../src/services/barcodeCamera';
+
+export function createBrowserBarcodeCamera(): BarcodeCamera {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { DocumentPicker } from '../../src/services/documentPicker';
+
+export function createBrowserDocumentPicker(): DocumentPicker {
+  return {};
+}

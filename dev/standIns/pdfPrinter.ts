@@ -1,0 +1,5 @@
+import type { PdfPrinter } from '../../src/services/pdfPrinter';
+
+export function createBrowserPdfPrinter(): PdfPrinter {
+  return {};
+}

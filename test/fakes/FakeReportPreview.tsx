@@ -1,0 +1,3 @@
+export function FakeReportPreview() {
+  return null;
+}
