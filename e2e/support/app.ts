@@ -17,7 +17,9 @@ export class App {
   /** Loads `path`, and sets the clock to 15:00 on 2027-01-10. */
   async open(path = '/') {
     await this.page.goto(path, { timeout: STARTUP_TIMEOUT_MS });
-    await this.page.addStyleTag({ content: '[data-testid=dev-menu-button] { display: none }' });
+    await this.page.addStyleTag({
+      content: '[data-testid=dev-menu-button], .__expo_fast_refresh { display: none !important }',
+    });
     await this.page.waitForFunction(() => 'tabbyweight' in globalThis, null, { timeout: STARTUP_TIMEOUT_MS });
     await this.setTime(START_TIME);
   }

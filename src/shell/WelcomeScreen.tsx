@@ -31,7 +31,7 @@ export function WelcomeScreen() {
             Tabbyweight
           </AppText>
           <AppText color="textMuted" isCentered>
-            Catch weight gain early, and follow your vet’s plan.
+            Catch weight gain early,{'\n'}and follow your vet’s plan.
           </AppText>
         </View>
         {hasArchivedCats && (
