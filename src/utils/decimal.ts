@@ -1,10 +1,16 @@
-const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const DECIMAL_PATTERN = /^(\d+([.,]\d*)?|[.,]\d+)$/;
+/** Arabic-Indic, Persian and full-width digits. Each block starts at a multiple of 16. */
+const LOCALIZED_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\uFF10-\uFF19]/g;
+const LOCALIZED_SEPARATOR_PATTERN = /[\u066B\uFF0C\uFF0E]/g;
 
-/** Parses an unsigned decimal with a point or a comma. Returns null for any other `text`. */
+/** Parses an unsigned decimal as a phone's keypad types it. Returns null for any other `text`. */
 export function parseDecimal(text: string): number | null {
-  const trimmedText = text.trim();
-  if (!DECIMAL_PATTERN.test(trimmedText)) return null;
-  const value = Number(trimmedText.replace(',', '.'));
+  const asciiText = text
+    .trim()
+    .replace(LOCALIZED_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(LOCALIZED_SEPARATOR_PATTERN, '.');
+  if (!DECIMAL_PATTERN.test(asciiText)) return null;
+  const value = Number(asciiText.replace(',', '.'));
   return Number.isFinite(value) ? value : null;
 }
 
