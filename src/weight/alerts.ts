@@ -1,0 +1,117 @@
+import { countDaysBetween, shiftDays, toDayIndex, type LocalDate } from '../utils/localDate';
+import { toGrams } from '../utils/units';
+import type { Reading } from './reading';
+import { estimateTrend, type Trend, type TrendPoint } from './trend';
+
+export type RapidLoss = {
+  /** Positive. */
+  weeklyLossPercent: number;
+  isConfirmedByTrend: boolean;
+};
+
+export type WeightDrift = {
+  direction: 'gain' | 'loss';
+  /** Negative for a loss, like `changeKg`. */
+  changePercent: number;
+  changeKg: number;
+  sinceDate: LocalDate;
+};
+
+type WindowMean = { dayIndex: number; grams: number };
+
+const DAYS_PER_WEEK = 7;
+const MAX_WEEKLY_LOSS_PERCENT = 2;
+const SUDDEN_DROP_PERCENT = 10;
+/** The trend lags the onset of a loss, so half the limit confirms it. */
+const CONFIRMING_WEEKLY_LOSS_PERCENT = MAX_WEEKLY_LOSS_PERCENT / 2;
+const DRIFT_WINDOW_DAYS = 183;
+const DRIFT_PERCENT = 4;
+const MIN_DRIFT_READING_COUNT = 3;
+
+/** Detects a loss of more than 2% a week. `trend` is that of `readings`; it is estimated if omitted. */
+export function detectRapidLoss(readings: readonly Reading[], trend?: Trend): RapidLoss | null {
+  if (readings.length < 2) return null;
+  const weeklyLossPercent = Math.max(measureWindowLoss(readings), measureSuddenDrop(readings));
+  if (weeklyLossPercent <= MAX_WEEKLY_LOSS_PERCENT) return null;
+
+  const { weeklyChangePercent, isPaceSignificant } = trend ?? estimateTrend(readings);
+  const isConfirmedByTrend =
+    isPaceSignificant && (weeklyChangePercent ?? 0) <= -CONFIRMING_WEEKLY_LOSS_PERCENT;
+  return { weeklyLossPercent, isConfirmedByTrend };
+}
+
+/** Detects a trend that moved 4% within six months. `trend` is that of `readings`; it is estimated if omitted. */
+export function detectWeightDrift(readings: readonly Reading[], trend?: Trend): WeightDrift | null {
+  if (readings.length < MIN_DRIFT_READING_COUNT) return null;
+  const recentPoints = getWindow(
+    (trend ?? estimateTrend(readings)).points,
+    readings.length - 1,
+    DRIFT_WINDOW_DAYS + 1,
+  );
+  const latest = recentPoints[recentPoints.length - 1]!;
+  const lowest = recentPoints.reduce((best, point) => (point.trendKg <= best.trendKg ? point : best));
+  const highest = recentPoints.reduce((best, point) => (point.trendKg >= best.trendKg ? point : best));
+  // After a rise and a fall, the later movement is the current one.
+  const [earlier, later] = lowest.date < highest.date ? [lowest, highest] : [highest, lowest];
+  return measureDrift(later, latest) ?? measureDrift(earlier, latest);
+}
+
+function measureDrift(start: TrendPoint, end: TrendPoint): WeightDrift | null {
+  const changeKg = end.trendKg - start.trendKg;
+  const changePercent = (100 * changeKg) / start.trendKg;
+  const areBandsDisjoint = end.lowerKg > start.upperKg || end.upperKg < start.lowerKg;
+  if (Math.abs(changePercent) < DRIFT_PERCENT || !areBandsDisjoint) return null;
+  return { direction: changeKg > 0 ? 'gain' : 'loss', changePercent, changeKg, sinceDate: start.date };
+}
+
+/** Returns the items of the `dayCount` days that end at the item at `endIndex`. */
+function getWindow<Item extends { date: LocalDate }>(
+  items: readonly Item[],
+  endIndex: number,
+  dayCount: number,
+): Item[] {
+  const startDate = shiftDays(items[endIndex]!.date, 1 - dayCount);
+  let startIndex = endIndex;
+  while (startIndex > 0 && items[startIndex - 1]!.date >= startDate) startIndex -= 1;
+  return items.slice(startIndex, endIndex + 1);
+}
+
+function calculateWindowMean(readings: readonly Reading[]): WindowMean {
+  return {
+    dayIndex: readings.reduce((sum, { date }) => sum + toDayIndex(date), 0) / readings.length,
+    grams: readings.reduce((sum, { weightKg }) => sum + toGrams(weightKg), 0) / readings.length,
+  };
+}
+
+function calculateLossPercent(startGrams: number, endGrams: number): number {
+  return (100 * (startGrams - endGrams)) / startGrams;
+}
+
+/** An interval under a week counts as one week, so that overnight noise is not extrapolated. */
+function toWeeklyRate(percent: number, dayCount: number): number {
+  return percent / Math.max(1, dayCount / DAYS_PER_WEEK);
+}
+
+function measureWeeklyLoss(earlierReadings: readonly Reading[], laterReadings: readonly Reading[]): number {
+  const earlier = calculateWindowMean(earlierReadings);
+  const later = calculateWindowMean(laterReadings);
+  return toWeeklyRate(calculateLossPercent(earlier.grams, later.grams), later.dayIndex - earlier.dayIndex);
+}
+
+/** Weekly loss from the previous 7-day window to the latest, or from the first reading with under a week of history. */
+function measureWindowLoss(readings: readonly Reading[]): number {
+  const latestWindow = getWindow(readings, readings.length - 1, DAYS_PER_WEEK);
+  const previousIndex = readings.length - latestWindow.length - 1;
+  if (previousIndex < 0) return measureWeeklyLoss(readings.slice(0, 1), readings.slice(-1));
+  return measureWeeklyLoss(getWindow(readings, previousIndex, DAYS_PER_WEEK), latestWindow);
+}
+
+/** Weekly loss between the last two readings if the drop exceeds `SUDDEN_DROP_PERCENT`, otherwise 0. */
+function measureSuddenDrop(readings: readonly Reading[]): number {
+  const previous = readings[readings.length - 2]!;
+  const latest = readings[readings.length - 1]!;
+  const dropPercent = calculateLossPercent(toGrams(previous.weightKg), toGrams(latest.weightKg));
+  return dropPercent > SUDDEN_DROP_PERCENT
+    ? toWeeklyRate(dropPercent, countDaysBetween(previous.date, latest.date))
+    : 0;
+}
