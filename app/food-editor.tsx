@@ -1,1 +1,1 @@
-export { FoodEditorScreen as default } from '../src/foods/FoodEditorScreen';
+export { FoodEditorScreen as default } from '../src/foods/editor/FoodEditorScreen';

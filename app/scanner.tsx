@@ -1,1 +1,1 @@
-export { ScannerScreen as default } from '../src/foods/ScannerScreen';
+export { ScannerScreen as default } from '../src/foods/scanner/ScannerScreen';

@@ -1,3 +1,74 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { FlatList } from 'react-native';
+
+import { Button } from '../components/Button';
+import { Divider } from '../components/Divider';
+import { EmptyState } from '../components/EmptyState';
+import { QueryView } from '../components/QueryView';
+import { Sheet } from '../components/Sheet';
+import { SwipeableRow } from '../components/SwipeableRow';
+import { useRunAction } from '../components/useRunAction';
+import { useQuery } from '../database/useQuery';
+import { FOOD_TYPE_LABELS, type Food } from './food';
+import { listOwnerFoods } from './foodRepository';
+import { getAmountHref, type MealParams } from './mealParams';
+import { useDeleteFood } from './useDeleteFood';
+
+function OwnerFoodRow({ food, mealParams }: { food: Food; mealParams: MealParams }) {
+  const deleteFood = useDeleteFood();
+  const runAction = useRunAction();
+  const details = [food.brand, FOOD_TYPE_LABELS[food.type], `${food.kcalPer100g} kcal/100 g`];
+  return (
+    <SwipeableRow
+      title={food.name}
+      subtitle={details.filter(Boolean).join(' · ')}
+      hasChevron={!mealParams.catId}
+      action={
+        mealParams.catId && (
+          <Button
+            variant="text"
+            icon="add"
+            label="Log"
+            aria-label={`Log ${food.name}`}
+            onPress={() => router.navigate(getAmountHref(food.id, mealParams))}
+          />
+        )
+      }
+      onPress={() => router.navigate({ pathname: '/food-editor', params: { foodId: food.id } })}
+      deleteLabel={`Delete ${food.name}`}
+      onDelete={() => runAction(() => deleteFood(food), 'This could not be deleted. Please try again.')}
+    />
+  );
+}
+
 export function MyFoodsScreen() {
-  return null;
+  const mealParams = useLocalSearchParams<MealParams>();
+  const state = useQuery(listOwnerFoods);
+  const hasFoods = state.status === 'ready' && state.data.length > 0;
+  return (
+    <Sheet
+      title="My foods"
+      subtitle={hasFoods ? 'Tap a food to edit it' : undefined}
+      layout={hasFoods ? 'fixed' : 'rows'}
+      footer={<Button icon="add" label="Add custom food" onPress={() => router.navigate('/food-editor')} />}
+    >
+      <QueryView state={state}>
+        {(foods) =>
+          hasFoods ? (
+            <FlatList
+              data={foods}
+              ItemSeparatorComponent={Divider}
+              renderItem={({ item }) => <OwnerFoodRow food={item} mealParams={mealParams} />}
+            />
+          ) : (
+            <EmptyState
+              illustration="meals"
+              title="No foods of your own yet"
+              message="Can’t find a food? Add it once from its label, and it will show up in search for every cat."
+            />
+          )
+        }
+      </QueryView>
+    </Sheet>
+  );
 }

@@ -27,3 +27,6 @@ export type Food = {
   hidden: boolean;
   updatedAt: string;
 };
+
+/** The fields that the owner enters. */
+export type FoodInput = Omit<Food, 'id' | 'source' | 'isEstimate' | 'hidden' | 'updatedAt'>;

@@ -1,5 +1,0 @@
-import type { BarcodeCamera } from '../../src/services/barcodeCamera';
-
-export function createBrowserBarcodeCamera(): BarcodeCamera {
-  return {};
-}

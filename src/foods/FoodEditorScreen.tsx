@@ -1,3 +1,0 @@
-export function FoodEditorScreen() {
-  return null;
-}

@@ -1,5 +1,0 @@
-import type { BarcodeCamera } from '../barcodeCamera';
-
-export function createPhoneBarcodeCamera(): BarcodeCamera {
-  return {};
-}
