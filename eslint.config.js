@@ -9,6 +9,8 @@ module.exports = defineConfig([
   {
     rules: {
       'no-nested-ternary': 'error',
+      // fast-check documents its default export as the way to import it.
+      'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
