@@ -1,0 +1,89 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '../components/AppText';
+import type { ColorName } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+
+const VIEW_SIZE = 100;
+const CENTER = VIEW_SIZE / 2;
+const STROKE_WIDTH = 10;
+const RADIUS = (VIEW_SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+/** The outline that separates the second lap from the first. */
+const LAP_OUTLINE_WIDTH = 3;
+/** Keeps a gap between the ends of the second lap, however large the excess is. */
+const MAX_SECOND_LAP_FRACTION = 0.93;
+const ANIMATION_DURATION_MS = 450;
+
+const RING_GEOMETRY = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none' };
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+type ArcProps = { fraction: number; color: string; width?: number };
+
+/** Animates changes of `fraction`. Reanimated skips the animation under reduced motion. */
+function Arc({ fraction, color, width = STROKE_WIDTH }: ArcProps) {
+  const drawnFraction = useSharedValue(fraction);
+  useEffect(() => {
+    drawnFraction.set(withTiming(fraction, { duration: ANIMATION_DURATION_MS }));
+  }, [drawnFraction, fraction]);
+  const animatedProps = useAnimatedProps(() => ({
+    strokeDashoffset: CIRCUMFERENCE * (1 - drawnFraction.get()),
+    // A round cap would draw a dot for an empty arc.
+    strokeOpacity: drawnFraction.get() > 0 ? 1 : 0,
+  }));
+  return (
+    <AnimatedCircle
+      {...RING_GEOMETRY}
+      stroke={color}
+      strokeWidth={width}
+      strokeLinecap="round"
+      strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+      animatedProps={animatedProps}
+    />
+  );
+}
+
+type Props = { kcalEaten: number; kcalTarget: number; color: ColorName; size: number };
+
+/** One lap is the target. Calories beyond it are drawn as a second lap. */
+export function CalorieRing({ kcalEaten, kcalTarget, color, size }: Props) {
+  const colors = useColors();
+  const lapCount = kcalEaten / kcalTarget;
+  const secondLapFraction = Math.min(Math.max(0, lapCount - 1), MAX_SECOND_LAP_FRACTION);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${kcalEaten} of ${kcalTarget} kcal eaten`}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <View style={styles.drawing}>
+        <Svg width={size} height={size} viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}>
+          <Circle {...RING_GEOMETRY} stroke={colors.divider} strokeWidth={STROKE_WIDTH} />
+          <Arc fraction={Math.min(lapCount, 1)} color={colors[color]} />
+          <Arc
+            fraction={secondLapFraction}
+            color={colors.background}
+            width={STROKE_WIDTH + LAP_OUTLINE_WIDTH}
+          />
+          <Arc fraction={secondLapFraction} color={colors[color]} />
+        </Svg>
+      </View>
+      <AppText isNumeric variant="title">
+        {kcalEaten}
+      </AppText>
+      <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.4}>
+        kcal eaten
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignItems: 'center', justifyContent: 'center' },
+  // An SVG circle starts at three o'clock.
+  drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+});

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { Touchable } from '../components/Touchable';
+import { useServices } from '../services/ServicesContext';
+import { GUTTER, RADII, SPACING } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { formatDayLabel } from '../utils/dateFormat';
+import { shiftDays, type LocalDate } from '../utils/localDate';
+
+/** The label shares one row with the two arrows. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+type Props = { date: LocalDate; minimumDate: LocalDate; today: LocalDate; onChange(date: LocalDate): void };
+
+/** Continues the tinted header. It steps one day at a time, or opens the system's date picker. */
+export function DateToolbar({ date, minimumDate, today, onChange }: Props) {
+  const { DateTimePicker } = useServices();
+  const colors = useColors();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const label = formatDayLabel(date, today);
+
+  function changeDate(nextDate: LocalDate) {
+    if (nextDate >= minimumDate && nextDate <= today) onChange(nextDate);
+  }
+
+  return (
+    <View style={[styles.toolbar, { backgroundColor: colors.header }]}>
+      <View style={[styles.controls, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous day"
+          disabled={date <= minimumDate}
+          onPress={() => changeDate(shiftDays(date, -1))}
+        />
+        <Touchable
+          aria-label={`Day: ${label}`}
+          aria-expanded={isPickerOpen}
+          onPress={() => setIsPickerOpen(!isPickerOpen)}
+          style={styles.day}
+        >
+          <AppText isStrong isCentered maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.label}>
+            {label}
+          </AppText>
+          <Icon name={isPickerOpen ? 'chevron-up' : 'calendar-outline'} size={18} color="primary" />
+        </Touchable>
+        <IconButton
+          icon="chevron-forward"
+          label="Next day"
+          disabled={date >= today}
+          onPress={() => changeDate(shiftDays(date, 1))}
+        />
+      </View>
+      {isPickerOpen && (
+        <DateTimePicker
+          label="Day"
+          mode="date"
+          value={date}
+          minimumDate={minimumDate}
+          maximumDate={today}
+          onChange={changeDate}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
+  controls: { flexDirection: 'row', borderWidth: 1, borderRadius: RADII.button },
+  day: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import { describeUnusualTarget } from '../calories/targetWording';
+import type { Cat } from '../cats/cat';
+import { Notice } from '../components/Notice';
+import { useRunAction } from '../components/useRunAction';
+import type { Preference } from '../preferences/preferences';
+import { usePreference } from '../preferences/usePreference';
+import { useServices } from '../services/ServicesContext';
+
+/** The dismissed warning by cat id. It does not name the figure, so a new weigh-in does not bring it back. */
+const DISMISSED_TARGET_WARNINGS: Preference<Record<string, string>> = {
+  key: 'dismissedTargetWarnings',
+  schema: z.record(z.string()),
+  defaultValue: {},
+};
+
+/** Warns about a low or high target until it is dismissed. The Daily target sheet always shows the warning. */
+export function UnusualTargetNotice({ cat, kcalTarget }: { cat: Cat; kcalTarget: number }) {
+  const { preferences } = useServices();
+  const runAction = useRunAction();
+  const dismissedWarnings = usePreference(DISMISSED_TARGET_WARNINGS);
+  const warning = describeUnusualTarget(kcalTarget);
+  if (!warning || dismissedWarnings[cat.id] === warning) return null;
+
+  const dismissWarning = () =>
+    preferences.set(DISMISSED_TARGET_WARNINGS, { ...dismissedWarnings, [cat.id]: warning });
+  return (
+    <Notice
+      isInset
+      tone="warning"
+      icon="information-circle-outline"
+      title={`About ${cat.name}’s target`}
+      actions={[{ label: 'Got it', onPress: () => runAction(dismissWarning) }]}
+    >
+      {warning}
+    </Notice>
+  );
+}
