@@ -1,8 +1,9 @@
 import type { App } from './app';
 
 /** Gives the owner premium, as after a purchase. */
-export function grantPremium(app: App) {
-  return app.setPreferences({
+export async function grantPremium(app: App) {
+  await app.page.evaluate(() => tabbyweight.services.billing.grantProduct('lifetime'));
+  await app.setPreferences({
     'premium.entitlement': { premium: true, productId: 'lifetime', lastVerifiedAt: null },
   });
 }
