@@ -1,0 +1,54 @@
+import { createLinearScale, type Box, type Point } from '../../charts/plot';
+import { estimateTextWidth } from '../../charts/textWidth';
+
+const LINE_GAP = 4;
+const CLEARANCE = 5;
+
+type TargetLabelInput = {
+  label: string;
+  targetY: number;
+  plot: Box;
+  fontSize: number;
+  dots: readonly Point[];
+  trendLine: readonly Point[];
+};
+
+function spansBoxHeight(box: Box, firstY: number, secondY: number): boolean {
+  return (
+    Math.max(firstY, secondY) >= box.top - CLEARANCE && Math.min(firstY, secondY) <= box.bottom + CLEARANCE
+  );
+}
+
+function crossesBox(box: Box, start: Point, end: Point): boolean {
+  const left = Math.max(start.x, box.left - CLEARANCE);
+  const right = Math.min(end.x, box.right + CLEARANCE);
+  if (left > right) return false;
+  const getY = createLinearScale([start.x, end.x], [start.y, end.y]);
+  return spansBoxHeight(box, getY(left), getY(right));
+}
+
+function countOverlaps(box: Box, { dots, trendLine }: TargetLabelInput): number {
+  const coveredDots = dots.filter((dot) => crossesBox(box, dot, dot));
+  const coveredSegments = trendLine.filter((point, index) =>
+    crossesBox(box, point, trendLine[index + 1] ?? point),
+  );
+  return coveredDots.length + coveredSegments.length;
+}
+
+/** Returns the start of the label's baseline, at the spot along the target line that covers the least data. */
+export function placeTargetLabel(input: TargetLabelInput): Point {
+  const { label, targetY, plot, fontSize } = input;
+  const width = estimateTextWidth(label, fontSize);
+  const tops = [targetY - LINE_GAP - fontSize, targetY + LINE_GAP].filter(
+    (top) => top >= plot.top && top + fontSize <= plot.bottom,
+  );
+  const lefts = [plot.left + LINE_GAP, plot.right - width, (plot.left + plot.right - width) / 2];
+  const candidates = lefts.flatMap((left) =>
+    tops.map((top) => ({ left, top, right: left + width, bottom: top + fontSize })),
+  );
+  const overlapCounts = candidates.map((box) => countOverlaps(box, input));
+  const box = candidates[overlapCounts.indexOf(Math.min(...overlapCounts))];
+  if (!box) return { x: plot.left, y: targetY };
+  // A fifth of the font size lies below the baseline.
+  return { x: box.left, y: box.bottom - fontSize / 5 };
+}
