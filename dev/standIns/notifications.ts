@@ -1,5 +1,6 @@
-import type { Notifications } from '../../src/services/notifications';
+import { createMemoryNotifications } from './memoryNotifications';
 
-export function createBrowserNotifications(): Notifications {
-  return {};
+/** Starts as granted: the permission is not persisted, and would otherwise be missing after each reload. */
+export function createBrowserNotifications() {
+  return createMemoryNotifications('granted');
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import type { Preference } from '../preferences/preferences';
+import type { Preference, Preferences } from '../preferences/preferences';
+import { createTaskQueue } from '../utils/taskQueue';
 
 const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
@@ -26,3 +27,29 @@ export const REMINDER_SETTINGS: Preference<ReminderSchedule> = {
     weighTime: '09:00',
   },
 };
+
+/** True once the owner has answered the offer on Today or changed a reminder in Settings. */
+export const REMINDER_OFFER_ANSWERED: Preference<boolean> = {
+  key: 'reminderOfferAnswered',
+  schema: z.boolean(),
+  defaultValue: false,
+};
+
+const enqueueUpdate = createTaskQueue();
+
+export function hasEnabledReminder(schedule: ReminderSchedule): boolean {
+  return schedule.feedingEnabled || schedule.weighEnabled;
+}
+
+/** Merges `changes` into the settings. Updates are queued, so that overlapping ones lose no field. */
+export function updateReminderSettings(
+  preferences: Preferences,
+  changes: Partial<ReminderSchedule>,
+): Promise<void> {
+  return enqueueUpdate(() =>
+    preferences.setMany({
+      [REMINDER_SETTINGS.key]: { ...preferences.get(REMINDER_SETTINGS), ...changes },
+      [REMINDER_OFFER_ANSWERED.key]: true,
+    }),
+  );
+}
