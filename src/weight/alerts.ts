@@ -27,6 +27,11 @@ const CONFIRMING_WEEKLY_LOSS_PERCENT = MAX_WEEKLY_LOSS_PERCENT / 2;
 const DRIFT_WINDOW_DAYS = 183;
 const DRIFT_PERCENT = 4;
 const MIN_DRIFT_READING_COUNT = 3;
+const MIN_DRIFT_DAYS = 28;
+/** The check repeats at every weigh-in, so bands that merely do not overlap would flag too many stable cats. */
+const MIN_BAND_SEPARATION_RATIO = 1.013;
+/** Each of the last two readings must show this much of the drift, so that no single reading raises it. */
+const CORROBORATING_PERCENT = 3;
 
 /** Detects a loss of more than 2% a week. `trend` is that of `readings`; it is estimated if omitted. */
 export function detectRapidLoss(readings: readonly Reading[], trend?: Trend): RapidLoss | null {
@@ -53,15 +58,34 @@ export function detectWeightDrift(readings: readonly Reading[], trend?: Trend): 
   const highest = recentPoints.reduce((best, point) => (point.trendKg >= best.trendKg ? point : best));
   // After a rise and a fall, the later movement is the current one.
   const [earlier, later] = lowest.date < highest.date ? [lowest, highest] : [highest, lowest];
-  return measureDrift(later, latest) ?? measureDrift(earlier, latest);
+  const start = [later, earlier].find((point) => isDrift(point, latest, readings));
+  return start ? describeDrift(start, latest) : null;
 }
 
-function measureDrift(start: TrendPoint, end: TrendPoint): WeightDrift | null {
-  const changeKg = end.trendKg - start.trendKg;
-  const changePercent = (100 * changeKg) / start.trendKg;
-  const areBandsDisjoint = end.lowerKg > start.upperKg || end.upperKg < start.lowerKg;
-  if (Math.abs(changePercent) < DRIFT_PERCENT || !areBandsDisjoint) return null;
-  return { direction: changeKg > 0 ? 'gain' : 'loss', changePercent, changeKg, sinceDate: start.date };
+function calculateChangePercent(startWeight: number, endWeight: number): number {
+  return (100 * (endWeight - startWeight)) / startWeight;
+}
+
+function isDrift(start: TrendPoint, end: TrendPoint, readings: readonly Reading[]): boolean {
+  const changePercent = calculateChangePercent(start.trendKg, end.trendKg);
+  const bandSeparationRatio = Math.max(end.lowerKg / start.upperKg, start.lowerKg / end.upperKg);
+  const isCorroborating = ({ weightKg }: Reading) =>
+    Math.sign(changePercent) * calculateChangePercent(start.trendKg, weightKg) >= CORROBORATING_PERCENT;
+  return (
+    Math.abs(changePercent) >= DRIFT_PERCENT &&
+    countDaysBetween(start.date, end.date) >= MIN_DRIFT_DAYS &&
+    bandSeparationRatio >= MIN_BAND_SEPARATION_RATIO &&
+    readings.slice(-2).every(isCorroborating)
+  );
+}
+
+function describeDrift(start: TrendPoint, end: TrendPoint): WeightDrift {
+  return {
+    direction: end.trendKg > start.trendKg ? 'gain' : 'loss',
+    changePercent: calculateChangePercent(start.trendKg, end.trendKg),
+    changeKg: end.trendKg - start.trendKg,
+    sinceDate: start.date,
+  };
 }
 
 /** Returns the items of the `dayCount` days that end at the item at `endIndex`. */
@@ -83,10 +107,6 @@ function calculateWindowMean(readings: readonly Reading[]): WindowMean {
   };
 }
 
-function calculateLossPercent(startGrams: number, endGrams: number): number {
-  return (100 * (startGrams - endGrams)) / startGrams;
-}
-
 /** An interval under a week counts as one week, so that overnight noise is not extrapolated. */
 function toWeeklyRate(percent: number, dayCount: number): number {
   return percent / Math.max(1, dayCount / DAYS_PER_WEEK);
@@ -95,7 +115,7 @@ function toWeeklyRate(percent: number, dayCount: number): number {
 function measureWeeklyLoss(earlierReadings: readonly Reading[], laterReadings: readonly Reading[]): number {
   const earlier = calculateWindowMean(earlierReadings);
   const later = calculateWindowMean(laterReadings);
-  return toWeeklyRate(calculateLossPercent(earlier.grams, later.grams), later.dayIndex - earlier.dayIndex);
+  return toWeeklyRate(-calculateChangePercent(earlier.grams, later.grams), later.dayIndex - earlier.dayIndex);
 }
 
 /** Weekly loss from the previous 7-day window to the latest, or from the first reading with under a week of history. */
@@ -110,7 +130,7 @@ function measureWindowLoss(readings: readonly Reading[]): number {
 function measureSuddenDrop(readings: readonly Reading[]): number {
   const previous = readings[readings.length - 2]!;
   const latest = readings[readings.length - 1]!;
-  const dropPercent = calculateLossPercent(toGrams(previous.weightKg), toGrams(latest.weightKg));
+  const dropPercent = -calculateChangePercent(toGrams(previous.weightKg), toGrams(latest.weightKg));
   return dropPercent > SUDDEN_DROP_PERCENT
     ? toWeeklyRate(dropPercent, countDaysBetween(previous.date, latest.date))
     : 0;

@@ -9,49 +9,64 @@ const MIN_SCALE_VARIANCE_KG2 = 0.005 ** 2;
 /** Residuals beyond this many standard deviations are capped when the noise is estimated. */
 const RESIDUAL_CAP = 2.5;
 const NOISE_ITERATION_COUNT = 3;
+/** The noise is estimated from this many readings on each side, because owners change scales. */
+const NOISE_WINDOW_RADIUS = 60;
+/** Distance from the running median, in standard deviations. */
 const SPIKE_THRESHOLD = 3;
+/** Prior odds that a reading is an outlier, and the variance of an outlier's relative error. */
 const OUTLIER_ODDS = 0.04;
 const OUTLIER_VARIANCE = 0.07 ** 2;
+/** An outlier's variance is this multiple of its squared residual: the further off, the less it counts. */
 const OUTLIER_INFLATION = 4;
 
 /** Returns the variance of each log weight if none were an outlier: body noise plus the scale's error. */
 export function estimateNoiseVariances(weightsKg: Float64Array, intervalDays: Float64Array): Float64Array {
-  const scaleVariance = estimateScaleVariance(weightsKg, intervalDays);
-  return weightsKg.map((weightKg) => BODY_VARIANCE + scaleVariance / (weightKg * weightKg));
+  const squaredResiduals = calculateSquaredResiduals(weightsKg, intervalDays);
+  const bodyVariances = weightsKg.map((weightKg) => BODY_VARIANCE * weightKg * weightKg);
+  let scaleVariances: Float64Array = new Float64Array(weightsKg.length).fill(PRIOR_SCALE_VARIANCE_KG2);
+  for (let iteration = 0; iteration < NOISE_ITERATION_COUNT; iteration += 1) {
+    scaleVariances = refineScaleVariances(squaredResiduals, bodyVariances, scaleVariances);
+  }
+  return weightsKg.map((weightKg, index) => BODY_VARIANCE + scaleVariances[index]! / (weightKg * weightKg));
 }
 
-/** Winsorized variance, in kg², of each reading's distance from the line through its two neighbours. */
-function estimateScaleVariance(weightsKg: Float64Array, intervalDays: Float64Array): number {
-  const count = Math.max(0, weightsKg.length - 2);
-  const squaredResiduals = new Float64Array(count);
-  let bodyVarianceSum = 0;
-  for (let index = 0; index < count; index += 1) {
-    const weightKg = weightsKg[index + 1]!;
-    const nextShare = intervalDays[index]! / (intervalDays[index]! + intervalDays[index + 1]!);
+/** Squared distance of each inner reading from the line through its neighbours, scaled to one reading's variance. */
+function calculateSquaredResiduals(weightsKg: Float64Array, intervalDays: Float64Array): Float64Array {
+  const squaredResiduals = new Float64Array(weightsKg.length);
+  for (let index = 1; index < weightsKg.length - 1; index += 1) {
+    const nextShare = intervalDays[index - 1]! / (intervalDays[index - 1]! + intervalDays[index]!);
     const previousShare = 1 - nextShare;
-    const residual = weightKg - previousShare * weightsKg[index]! - nextShare * weightsKg[index + 2]!;
+    const residual =
+      weightsKg[index]! - previousShare * weightsKg[index - 1]! - nextShare * weightsKg[index + 1]!;
     squaredResiduals[index] =
       (residual * residual) / (1 + previousShare * previousShare + nextShare * nextShare);
-    bodyVarianceSum += BODY_VARIANCE * weightKg * weightKg;
   }
+  return squaredResiduals;
+}
 
-  const bodyVariance = bodyVarianceSum / Math.max(1, count);
-  let scaleVariance = PRIOR_SCALE_VARIANCE_KG2;
-  for (let iteration = 0; iteration < NOISE_ITERATION_COUNT; iteration += 1) {
-    const cap = RESIDUAL_CAP ** 2 * (bodyVariance + scaleVariance);
-    let sum = PRIOR_READING_COUNT * PRIOR_SCALE_VARIANCE_KG2 - bodyVarianceSum;
-    for (let index = 0; index < count; index += 1) {
-      const squaredResidual = squaredResiduals[index]!;
-      sum += squaredResidual < cap ? squaredResidual : cap;
-    }
-    scaleVariance = Math.max(MIN_SCALE_VARIANCE_KG2, sum / (count + PRIOR_READING_COUNT));
+/** Moving winsorized mean of the variance that body noise does not explain, shrunk to the prior. In kg². */
+function refineScaleVariances(
+  squaredResiduals: Float64Array,
+  bodyVariances: Float64Array,
+  scaleVariances: Float64Array,
+): Float64Array {
+  const lastInnerIndex = Math.max(0, squaredResiduals.length - 2);
+  const prefixSums = new Float64Array(lastInnerIndex + 1);
+  for (let index = 1; index <= lastInnerIndex; index += 1) {
+    const bodyVariance = bodyVariances[index]!;
+    const cap = RESIDUAL_CAP ** 2 * (bodyVariance + scaleVariances[index]!);
+    prefixSums[index] = prefixSums[index - 1]! + Math.min(squaredResiduals[index]!, cap) - bodyVariance;
   }
-  return scaleVariance;
+  return scaleVariances.map((_, index) => {
+    const start = index > NOISE_WINDOW_RADIUS ? index - NOISE_WINDOW_RADIUS : 0;
+    const end = Math.min(lastInnerIndex, index + NOISE_WINDOW_RADIUS);
+    const sum = prefixSums[end]! - prefixSums[start]! + PRIOR_READING_COUNT * PRIOR_SCALE_VARIANCE_KG2;
+    return Math.max(MIN_SCALE_VARIANCE_KG2, sum / (end - start + PRIOR_READING_COUNT));
+  });
 }
 
 function getMedianOfThree(first: number, second: number, third: number): number {
-  if (first < second === second < third) return second;
-  return second < first === first < third ? first : third;
+  return Math.max(Math.min(first, second), Math.min(Math.max(first, second), third));
 }
 
 /** Tukey's end-point rule: an end reading is compared with its neighbour and with the extrapolated line. */
@@ -85,6 +100,7 @@ export function downweightOutliers(fit: Fit, baseVariances: Float64Array): Float
     const residual = deletionResiduals[index]!;
     const squaredResidual = residual * residual;
     const inlierVariance = variance + predictionVariances[index]!;
+    // The outlier probability is negligible for most readings, which saves the exponential.
     if (squaredResidual < 2 * inlierVariance) return variance;
 
     const outlierVariance = inlierVariance + OUTLIER_VARIANCE;

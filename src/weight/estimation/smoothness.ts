@@ -4,7 +4,7 @@ import { runFilter, type Fit, type Series } from './smoother';
 const MIN_EXPONENT = -11;
 const MAX_EXPONENT = -4;
 /** Normal prior on the exponent, which decides when there are few readings. */
-const PRIOR_EXPONENT = -8;
+const PRIOR_EXPONENT = -7;
 const PRIOR_DEVIATION = 1.5;
 /** Share of the flexibility that stays uniform, so that a flat stretch can still begin to bend. */
 const UNIFORM_FLEXIBILITY = 0.1;
