@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { resetTimeZone, setTimeZone } from '../../test/timeZone';
 import { countDaysBetween, shiftDays, toLocalDate, toLocalTime } from '../utils/localDate';
