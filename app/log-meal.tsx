@@ -1,1 +1,1 @@
-export { LogMealScreen as default } from '../src/meals/LogMealScreen';
+export { LogMealScreen as default } from '../src/meals/picker/LogMealScreen';

@@ -1,1 +1,1 @@
-export { MealAmountScreen as default } from '../src/meals/MealAmountScreen';
+export { MealAmountScreen as default } from '../src/meals/amount/MealAmountScreen';

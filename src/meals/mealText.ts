@@ -1,4 +1,7 @@
+import { FOOD_TYPE_LABELS, type Food } from '../foods/food';
+import { formatDayLabel } from '../utils/dateFormat';
 import { roundToDigits } from '../utils/decimal';
+import type { LocalDate } from '../utils/localDate';
 
 /** "85 g" or "1.5 g". */
 export function formatGrams(grams: number): string {
@@ -8,4 +11,14 @@ export function formatGrams(grams: number): string {
 /** "80 kcal", or "0.4 kcal" for less than one. */
 export function formatKcal(kcal: number): string {
   return `${roundToDigits(kcal, kcal < 1 ? 1 : 0)} kcal`;
+}
+
+export function describeMealDay(catName: string, date: LocalDate, today: LocalDate): string {
+  return `For ${catName} · ${formatDayLabel(date, today)}`;
+}
+
+/** "Purina ONE · Dry · 360 kcal/100 g", with "(estimate)" unless the figure is from a label. */
+export function describeFood({ brand, type, kcalPer100g, isEstimate }: Food): string {
+  const energy = `${kcalPer100g} kcal/100 g${isEstimate ? ' (estimate)' : ''}`;
+  return [brand, FOOD_TYPE_LABELS[type], energy].filter(Boolean).join(' · ');
 }

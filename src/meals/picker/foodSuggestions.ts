@@ -1,0 +1,25 @@
+import type { Reader } from '../../database/statements';
+import { FOOD_TYPES, type Food } from '../../foods/food';
+import { getFood } from '../../foods/foodRepository';
+import { listLastAmounts } from '../mealRepository';
+
+export type RecentFood = { food: Food; lastGrams: number };
+
+const MAX_RECENT_FOOD_COUNT = 12;
+
+/** Lists the foods of the cat's latest meals, newest first, without those that the owner has deleted. */
+export async function listRecentFoods(reader: Reader, catId: string): Promise<RecentFood[]> {
+  const recentFoods: RecentFood[] = [];
+  for (const { foodId, grams } of await listLastAmounts(reader, catId)) {
+    const food = await getFood(reader, foodId);
+    if (food && !food.hidden) recentFoods.push({ food, lastGrams: grams });
+    if (recentFoods.length === MAX_RECENT_FOOD_COUNT) break;
+  }
+  return recentFoods;
+}
+
+/** Lists the catalog's median entry for each food type. */
+export async function listTypicalFoods(reader: Reader): Promise<Food[]> {
+  const foods = await Promise.all(FOOD_TYPES.map((type) => getFood(reader, `typical-${type}`)));
+  return foods.filter((food) => food !== null);
+}
