@@ -18,6 +18,7 @@ const MODAL_ROUTES = [
   'scanner',
   'log-bcs',
   'paywall',
+  'export-backup',
   'restore-backup',
   'delete-all',
 ];

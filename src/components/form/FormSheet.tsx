@@ -10,6 +10,9 @@ import { Notice } from '../Notice';
 import { Sheet, type SheetProps } from '../Sheet';
 import { useDiscardGuard } from './useDiscardGuard';
 
+const SAVE_FAILURE_MESSAGE = 'This could not be saved. What you entered is still here, so you can try again.';
+const DELETE_FAILURE_MESSAGE = 'This could not be deleted. Please try again.';
+
 /** Resolving to `cancelled` keeps the form open, as after a declined confirmation. */
 export type SubmitResult = Promise<'cancelled' | void>;
 
@@ -18,6 +21,8 @@ type Props<Values extends FieldValues, Output> = Omit<SheetProps, 'footer' | 'la
   /** A one-line live result, docked above Save. */
   summary?: ReactNode;
   saveLabel?: string;
+  /** The main action deletes data, so the form holds no edits worth guarding. */
+  isDestructive?: boolean;
   onSave(output: Output): SubmitResult;
   deleteAction?: { label: string; onDelete(): SubmitResult };
   /** Navigates away after a save or a deletion. The default goes back. */
@@ -29,6 +34,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   form,
   summary,
   saveLabel = 'Save',
+  isDestructive = false,
   onSave,
   deleteAction,
   onDone = closeScreen,
@@ -42,7 +48,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   // A second tap can arrive before `status` has rendered.
   const isLockedRef = useRef(false);
 
-  useDiscardGuard(isDirty && status !== 'done');
+  useDiscardGuard(isDirty && !isDestructive && status !== 'done');
 
   // Navigation waits for the render that releases the discard guard.
   const navigateAway = useEffectEvent(onDone);
@@ -69,7 +75,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   }
 
   function saveForm() {
-    const fallbackMessage = 'This could not be saved. What you entered is still here, so you can try again.';
+    const fallbackMessage = isDestructive ? DELETE_FAILURE_MESSAGE : SAVE_FAILURE_MESSAGE;
     return form.handleSubmit((output) => submit(() => onSave(output), fallbackMessage))();
   }
 
@@ -83,7 +89,12 @@ export function FormSheet<Values extends FieldValues, Output>({
       ) : (
         summary
       )}
-      <Button label={saveLabel} isBusy={status !== 'editing'} onPress={saveForm} />
+      <Button
+        variant={isDestructive ? 'danger' : 'primary'}
+        label={saveLabel}
+        isBusy={status !== 'editing'}
+        onPress={saveForm}
+      />
     </>
   );
 
@@ -95,7 +106,7 @@ export function FormSheet<Values extends FieldValues, Output>({
           variant="danger"
           icon="trash-outline"
           label={deleteAction.label}
-          onPress={() => submit(deleteAction.onDelete, 'This could not be deleted. Please try again.')}
+          onPress={() => submit(deleteAction.onDelete, DELETE_FAILURE_MESSAGE)}
         />
       )}
     </Sheet>

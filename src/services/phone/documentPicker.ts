@@ -1,5 +1,17 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+
 import type { DocumentPicker } from '../documentPicker';
 
 export function createPhoneDocumentPicker(): DocumentPicker {
-  return {};
+  return {
+    async pickDocument() {
+      // No type filter: mail and cloud apps often report a JSON file as application/octet-stream.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+      const asset = assets?.[0];
+      if (!asset) return null;
+      const file = new File(asset.uri);
+      return { name: asset.name, sizeBytes: file.size, readText: () => file.text() };
+    },
+  };
 }

@@ -1,0 +1,1 @@
+export { ExportBackupScreen as default } from '../src/backup/ExportBackupScreen';
