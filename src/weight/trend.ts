@@ -20,6 +20,8 @@ export type Trend = {
 export const MAX_GAP_DAYS = 60;
 
 const Z_SCORE_95 = 1.96;
+/** A spline through contradictory readings overshoots; points stay within this factor of the extreme readings. */
+const MAX_OVERSHOOT_RATIO = 1.25;
 const MIN_PACE_READING_COUNT = 3;
 const MIN_PACE_SPAN_DAYS = 14;
 /** With fewer readings, an outlier cannot be told from a change. */
@@ -30,17 +32,30 @@ export function estimateTrend(readings: readonly Reading[]): Trend {
   if (readings.length === 0) return { points: [], weeklyChangePercent: null, isPaceSignificant: false };
 
   const fit = fitSeries(createSeries(readings));
-  const points = readings.map(({ date, weightKg }, index) => {
-    const trendKg = readings.length > 2 ? Math.exp(fit.levels[index]!) : weightKg;
-    const bandRatio = Math.exp(Z_SCORE_95 * Math.sqrt(fit.levelVariances[index]!));
-    return { date, trendKg, lowerKg: trendKg / bandRatio, upperKg: trendKg * bandRatio };
-  });
+  const points = createPoints(readings, fit);
   if (!hasPaceEvidence(readings)) return { points, weeklyChangePercent: null, isPaceSignificant: false };
   return {
     points,
     weeklyChangePercent: 100 * Math.expm1(7 * fit.finalSlope),
     isPaceSignificant: Math.abs(fit.finalSlope) > Z_SCORE_95 * Math.sqrt(fit.finalSlopeVariance),
   };
+}
+
+function createPoints(readings: readonly Reading[], { levels, levelVariances }: Fit): TrendPoint[] {
+  const minKg =
+    readings.reduce((min, { weightKg }) => Math.min(min, weightKg), Infinity) / MAX_OVERSHOOT_RATIO;
+  const maxKg = readings.reduce((max, { weightKg }) => Math.max(max, weightKg), 0) * MAX_OVERSHOOT_RATIO;
+  return readings.map(({ date, weightKg }, index) => {
+    const fittedKg = readings.length > 2 ? Math.exp(levels[index]!) : weightKg;
+    const trendKg = Math.min(maxKg, Math.max(minKg, fittedKg));
+    const bandRatio = Math.exp(Z_SCORE_95 * Math.sqrt(levelVariances[index]!));
+    return {
+      date,
+      trendKg,
+      lowerKg: Math.max(minKg, trendKg / bandRatio),
+      upperKg: Math.min(maxKg, trendKg * bandRatio),
+    };
+  });
 }
 
 function createSeries(readings: readonly Reading[]): Series {
