@@ -1,0 +1,85 @@
+import { buildReadings, listCompoundedWeights, SERIES_END_DATE } from '../../../test/weightSeries';
+import { estimateTrend } from '../trend';
+import { selectWeightNotice } from './noticeRules';
+
+/** Returns "rapidLoss", the direction of a drift, or null. */
+function selectKind(readings, { cat = {}, ...overrides } = {}) {
+  const notice = selectWeightNotice({
+    cat: { birthDate: '2020-01-01', lifeStage: 'adult', goal: 'maintain', ...cat },
+    readings,
+    trend: estimateTrend(readings),
+    goalDate: null,
+    dismissal: null,
+    today: SERIES_END_DATE,
+    ...overrides,
+  });
+  return notice?.drift?.direction ?? notice?.kind ?? null;
+}
+
+const gain = buildReadings(listCompoundedWeights(4, 0.4, 27));
+const loss = buildReadings(listCompoundedWeights(5, -0.4, 27));
+const rapidLoss = buildReadings(listCompoundedWeights(5, -3, 8));
+
+describe('the rapid-loss caution', () => {
+  it('takes precedence over the drift', () => {
+    expect(selectKind(rapidLoss)).toBe('rapidLoss');
+  });
+
+  it.each([[{ goal: 'lose' }], [{ lifeStage: 'kitten' }]])('also shows for %j', (cat) => {
+    expect(selectKind(rapidLoss, { cat })).toBe('rapidLoss');
+  });
+
+  it('gives way to the drift notice a month after the latest weigh-in', () => {
+    expect(selectKind(rapidLoss, { today: '2027-02-11' })).toBe('loss');
+  });
+});
+
+describe('the drift notice', () => {
+  it.each([
+    ['gain', 'maintain', gain, 'gain'],
+    ['gain', 'lose', gain, 'gain'],
+    ['gain', 'gain', gain, null],
+    ['loss', 'maintain', loss, 'loss'],
+    ['loss', 'gain', loss, 'loss'],
+    ['loss', 'lose', loss, null],
+  ])('follows the goal: a %s with the goal %s', (_, goal, readings, expectedKind) => {
+    expect(selectKind(readings, { cat: { goal } })).toBe(expectedKind);
+  });
+
+  it('ignores a cat in the kitten stage, whatever its age', () => {
+    expect(selectKind(gain, { cat: { lifeStage: 'kitten' } })).toBeNull();
+  });
+
+  it('ignores the growth of a cat that turned one last month', () => {
+    expect(selectKind(gain, { cat: { birthDate: '2025-12-10' } })).toBeNull();
+  });
+
+  it('reports what a young adult has gained since its first birthday', () => {
+    expect(selectKind(gain, { cat: { birthDate: '2025-09-01' } })).toBe('gain');
+  });
+
+  it('ignores a diet that has ended with a change of goal', () => {
+    expect(selectKind(loss, { goalDate: '2026-12-27' })).toBeNull();
+  });
+
+  it('ends when the history is stale', () => {
+    expect(selectKind(gain, { today: '2027-03-12' })).toBeNull();
+  });
+
+  it.each([
+    [0, '2027-01-10', null],
+    [1.6, '2026-12-13', null],
+    [2.4, '2026-11-29', 'gain'],
+  ])('returns only after growing by 2 percent: %d percent since the dismissal', (_, date, expectedKind) => {
+    expect(selectKind(gain, { dismissal: { direction: 'gain', date } })).toBe(expectedKind);
+  });
+
+  it('is not hidden by a dismissal in the other direction', () => {
+    expect(selectKind(gain, { dismissal: { direction: 'loss', date: '2027-01-10' } })).toBe('gain');
+  });
+
+  it('is not hidden by the dismissal of an earlier drift at a higher weight', () => {
+    const readings = [...buildReadings([5, 5, 5], 7, '2025-01-01'), ...gain];
+    expect(selectKind(readings, { dismissal: { direction: 'gain', date: '2025-01-01' } })).toBe('gain');
+  });
+});
