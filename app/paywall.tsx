@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '../src/premium/PaywallScreen';
+export { PaywallScreen as default } from '../src/premium/paywall/PaywallScreen';

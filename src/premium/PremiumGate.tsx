@@ -1,14 +1,15 @@
 import { useState, type PropsWithChildren } from 'react';
 
-import type { GatedFeature } from './gates';
-import { PaywallScreen } from './PaywallScreen';
+import { hasFreeAllowance, type GatedFeature } from './gates';
+import { Paywall } from './paywall/Paywall';
 import { useIsFeatureAllowed } from './useGates';
 
-/** Shows the paywall in place of a route's `children` until `feature` is allowed. */
+/** Shows the paywall in place of a route's `children` while `feature` is not allowed. */
 export function PremiumGate({ feature, children }: PropsWithChildren<{ feature: GatedFeature }>) {
   const isAllowed = useIsFeatureAllowed(feature);
-  // Saving the first cat closes the gate while its form is still on the screen.
   const [wasAllowed, setWasAllowed] = useState(isAllowed);
   if (isAllowed && !wasAllowed) setWasAllowed(true);
-  return wasAllowed ? children : <PaywallScreen />;
+  // Saving the first cat or report spends the free allowance while its screen is still open.
+  const isOpen = hasFreeAllowance(feature) ? wasAllowed : isAllowed;
+  return isOpen ? children : <Paywall reason={feature} />;
 }

@@ -13,6 +13,11 @@ const REFUSAL_MESSAGES: Record<GatedFeature, string> = {
   report: 'Your free report has been used. More reports need Premium.',
 };
 
+/** The free tier includes one cat and one report. */
+export function hasFreeAllowance(feature: GatedFeature): boolean {
+  return feature === 'addCat' || feature === 'report';
+}
+
 export function isFeatureAllowed(
   preferences: Preferences,
   cats: readonly Cat[],
