@@ -22,6 +22,10 @@ function expectText(text) {
   expect(screen.getByText(text)).toBeOnTheScreen();
 }
 
+function queryReadOnlyBanner() {
+  return screen.queryByRole('button', { name: `${READ_ONLY_MESSAGE} Renew Premium` });
+}
+
 function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
@@ -171,7 +175,7 @@ describe('a lapse', () => {
   test('is noticed at start-up', async () => {
     const prepare = (context) => Promise.all([context.billing.lapsePurchase(), selectBiscuit(context)]);
     await renderApp({ cats: TWO_CATS, isPremium: true, prepare });
-    expectText(READ_ONLY_MESSAGE);
+    expect(queryReadOnlyBanner()).toBeOnTheScreen();
   });
 
   test('leaves the records of a read-only cat visible', async () => {
@@ -186,7 +190,7 @@ describe('a lapse', () => {
     await pressControl(/Renew Premium/);
     await pressControl('Continue');
 
-    expect(screen.queryByText(READ_ONLY_MESSAGE)).toBeNull();
+    expect(queryReadOnlyBanner()).toBeNull();
     expect(screen.getByRole('button', { name: 'Log weight' })).toBeOnTheScreen();
   });
 
