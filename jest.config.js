@@ -19,6 +19,12 @@ function createProject(displayName, platform, testMatch) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    // Metro bundles this library's source, whose gesture callbacks Babel turns into worklets.
+    moduleNameMapper: {
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+        'react-native-gesture-handler/src/components/$1',
+    },
     transform: { ...transform, '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   };

@@ -11,8 +11,8 @@ const LIFE_STAGE_PHRASES = {
 };
 
 export const GUIDELINE_SOURCES = [
-  'WSAVA Global Nutrition Guidelines',
   '2021 AAHA Nutrition and Weight Management Guidelines',
+  'Merck Veterinary Manual',
 ];
 
 /** Returns null for a target in the usual range. */
