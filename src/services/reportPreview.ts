@@ -1,1 +1,6 @@
-export type ReportPreviewProps = { html: string };
+export type ReportPreviewProps = {
+  /** A self-contained document whose viewport declares the width of its page. */
+  html: string;
+  /** The accessible name of the preview. */
+  label: string;
+};

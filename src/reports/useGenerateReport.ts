@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { Cat } from '../cats/cat';
+import { useRunGated } from '../premium/useRunGated';
+import { useServices } from '../services/ServicesContext';
+import { getUserMessage } from '../utils/errors';
+import { openReport } from './openReport';
+import { generateReport, type ReportInput } from './reportCommands';
+
+const FAILURE_MESSAGE =
+  'The report could not be made. Check that the phone has free storage, then try again.';
+
+/** `requestReport` passes the paywall if needed, generates one report, calls `onGenerated` and opens the preview. */
+export function useGenerateReport(cat: Cat, onGenerated: () => void) {
+  const services = useServices();
+  const runGated = useRunGated('report');
+  const [isGenerating, setIsGenerating] = useState(false);
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  // A second tap can arrive before `isGenerating` has rendered.
+  const isLockedRef = useRef(false);
+
+  async function generateAndOpen(input: ReportInput) {
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
+    setIsGenerating(true);
+    setFailureMessage(null);
+    try {
+      const report = await generateReport(services, cat, input);
+      services.haptics.playSuccess();
+      onGenerated();
+      openReport(report.id);
+    } catch (error) {
+      setFailureMessage(getUserMessage(error, FAILURE_MESSAGE));
+    }
+    isLockedRef.current = false;
+    setIsGenerating(false);
+  }
+
+  function requestReport(input: ReportInput) {
+    Keyboard.dismiss();
+    runGated(() => void generateAndOpen(input));
+  }
+
+  return { requestReport, isGenerating, failureMessage };
+}

@@ -1,0 +1,57 @@
+import { useRef } from 'react';
+
+import { useRunAction } from '../components/useRunAction';
+import { useServices } from '../services/ServicesContext';
+import { formatPeriod } from './periodText';
+import { deleteReport } from './reportCommands';
+import { exportReportPdf } from './reportFiles';
+import type { Report } from './reportRepository';
+
+/** The actions on a stored report. Each reports its failure in the snackbar and resolves to its success. */
+export function useReportActions(catName: string) {
+  const services = useServices();
+  const { files, shareSheet, pdfPrinter, dialogs } = services;
+  const runAction = useRunAction();
+  // The share sheet and the print dialog both reject a second request while they are open.
+  const isSendingRef = useRef(false);
+
+  async function sendPdf(report: Report, sendFile: (uri: string) => Promise<void>, failureMessage: string) {
+    if (isSendingRef.current) return false;
+    isSendingRef.current = true;
+    const isSent = await runAction(
+      async () => sendFile(await exportReportPdf(files, report, catName)),
+      failureMessage,
+    );
+    isSendingRef.current = false;
+    return isSent;
+  }
+
+  async function confirmAndDelete(report: Report) {
+    const isConfirmed = await dialogs.confirm({
+      title: 'Delete this report?',
+      message: `The PDF for ${formatPeriod({ from: report.fromDate, to: report.toDate })} will be removed from this phone. ${catName}’s records stay.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    return (
+      isConfirmed &&
+      runAction(() => deleteReport(services, report), 'The report could not be deleted. Please try again.')
+    );
+  }
+
+  return {
+    shareReport: (report: Report) =>
+      sendPdf(
+        report,
+        (uri) => shareSheet.shareFile(uri, 'pdf'),
+        'The report could not be shared. Please try again.',
+      ),
+    printReport: (report: Report) =>
+      sendPdf(
+        report,
+        (uri) => pdfPrinter.printFile(uri),
+        'The report could not be printed. Please try again.',
+      ),
+    confirmAndDelete,
+  };
+}
