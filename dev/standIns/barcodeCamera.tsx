@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../src/components/Button';
+import { AppText } from '../../src/components/AppText';
+import { Touchable } from '../../src/components/Touchable';
 import type { BarcodeCamera, CameraPermission, CameraPreviewProps } from '../../src/services/barcodeCamera';
-import { DARK_COLORS, SPACING } from '../../src/theme/tokens';
+import { DARK_COLORS, LIGHT_COLORS, SPACING } from '../../src/theme/tokens';
 
 /** Fancy Feast Grilled Chicken in Gravy, as iOS reports its UPC-A code. */
 const CATALOG_BARCODE = '050000040803';
@@ -10,11 +11,20 @@ const UNKNOWN_BARCODE = '036000291452';
 
 /** Replaces the camera image with buttons that emit the camera's events. */
 function BrowserCameraPreview({ isTorchOn, onScan, onUnavailable }: CameraPreviewProps) {
+  const actions = [
+    { label: 'Known', onPress: () => onScan(CATALOG_BARCODE, 'ean13') },
+    { label: 'Unknown', onPress: () => onScan(UNKNOWN_BARCODE, 'upc_a') },
+    { label: 'Fail', onPress: onUnavailable },
+  ];
   return (
     <View style={[StyleSheet.absoluteFill, styles.preview, isTorchOn && styles.lit]}>
-      <Button variant="secondary" label="Known" onPress={() => onScan(CATALOG_BARCODE, 'ean13')} />
-      <Button variant="secondary" label="Unknown" onPress={() => onScan(UNKNOWN_BARCODE, 'upc_a')} />
-      <Button variant="secondary" label="Fail" onPress={onUnavailable} />
+      {actions.map(({ label, onPress }) => (
+        <Touchable key={label} onPress={onPress}>
+          <AppText isCentered variant="control" style={styles.label}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
     </View>
   );
 }
@@ -32,12 +42,7 @@ export function createBrowserBarcodeCamera(): BarcodeCamera {
 }
 
 const styles = StyleSheet.create({
-  preview: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'flex-start',
-    gap: SPACING.sm,
-    padding: SPACING.md,
-  },
-  lit: { backgroundColor: DARK_COLORS.outline },
+  preview: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'center', gap: SPACING.lg },
+  lit: { backgroundColor: LIGHT_COLORS.textMuted },
+  label: { color: DARK_COLORS.text, textDecorationLine: 'underline' },
 });

@@ -1,4 +1,4 @@
-import { test, type App } from '../support/app';
+import { expect, test, type App } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { grantPremium } from '../support/grantPremium';
 
@@ -22,7 +22,7 @@ test('Custom food editor', async ({ app }) => {
   await app.navigate('/food-editor');
   await captureScreen(app, 'food-editor-empty', { isBrief: true });
   await app.press('Wet', 'radio');
-  await app.press('kcal/can', 'radio');
+  await app.press('kcal per can', 'radio');
   await app.enterText('Barcode (optional)', '036000291453');
   await app.press('Save');
   await captureScreen(app, 'food-editor-errors', { height: 1060, isBrief: true });
@@ -39,6 +39,7 @@ test('Custom food editor', async ({ app }) => {
 test('My foods', async ({ app }) => {
   const cat = await app.seedCat();
   await app.navigate(`/my-foods?catId=${cat.id}`);
+  await app.expectText('No foods of your own yet');
   await captureScreen(app, 'my-foods-empty', { isBrief: true });
   await addFood(app, 'Boiled chicken breast', '', 'Treat', '165');
   await addFood(app, 'Farm shop rabbit and pumpkin terrine for sensitive stomachs', 'Hill Farm', 'Wet', '96');
@@ -47,6 +48,7 @@ test('My foods', async ({ app }) => {
   await app.press(/^House kibble/);
   await captureScreen(app, 'food-editor-edit', { height: 1060, isBrief: true });
   await app.press('Delete food');
+  await expect(app.page.getByRole('heading', { name: 'Edit food' })).toBeHidden();
   await captureScreen(app, 'my-foods-deleted', { isBrief: true });
 });
 

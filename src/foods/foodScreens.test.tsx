@@ -42,7 +42,7 @@ describe('a new food', () => {
 
     await enterText('Name', 'Chicken pâté');
     await chooseOption('Wet');
-    await chooseOption('kcal/can');
+    await chooseOption('kcal per can');
     await enterText('Energy in kcal/can', '78');
     await enterText('Weight of one can in g', '85');
     expect(screen.getByText('91.8 kcal/100 g · 78 kcal/can')).toBeOnTheScreen();
@@ -82,7 +82,7 @@ describe('a new food', () => {
     await fillForm('3600');
     await pressControl('Save');
 
-    await chooseOption('kcal/kg');
+    await chooseOption('kcal per kg');
 
     expect(screen.queryByText(/Enter a number/)).toBeNull();
   });

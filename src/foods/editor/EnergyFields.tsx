@@ -5,7 +5,7 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { Field } from '../../components/form/Field';
 import { TextField } from '../../components/form/TextField';
 import { SegmentedControl, toOptions } from '../../components/SegmentedControl';
-import { ENERGY_UNITS } from '../energy';
+import { ENERGY_UNITS, type EnergyUnit } from '../energy';
 import { SERVING_UNITS, type FoodInput } from '../food';
 import { getEnergyUnitLabels, getServingUnit, type FoodFormValues } from './foodForm';
 
@@ -16,6 +16,15 @@ type Props = {
   values: FoodFormValues;
   autoFocus: boolean;
 };
+
+/** Sets "kcal/kg" on two lines, because four units on one line do not fit a 320 pt screen. */
+function createUnitOption(value: EnergyUnit, unitLabel: string) {
+  return {
+    value,
+    label: unitLabel.replace('/', '\nper '),
+    accessibilityLabel: unitLabel.replace('/', ' per '),
+  };
+}
 
 export function EnergyFields({ form, values, autoFocus }: Props) {
   const { control, setValue, trigger } = form;
@@ -36,7 +45,7 @@ export function EnergyFields({ form, values, autoFocus }: Props) {
         control={control}
         name="energyUnit"
         label="Unit on the label"
-        options={toOptions(ENERGY_UNITS, unitLabels)}
+        options={ENERGY_UNITS.map((unit) => createUnitOption(unit, unitLabels[unit]))}
       />
       <TextField
         control={control}

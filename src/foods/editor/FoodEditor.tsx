@@ -69,7 +69,7 @@ export function FoodEditor({ mode, food, onSaved }: Props) {
       form={form}
       summary={
         energySummary && (
-          <AppText isStrong isCentered isNumeric variant="label" color="primary" aria-live="polite">
+          <AppText isCentered isNumeric variant="control" color="primary" aria-live="polite">
             {energySummary}
           </AppText>
         )

@@ -26,7 +26,7 @@ export function TypedBarcodeField({ onBarcode }: { onBarcode(barcode: string): v
       control={control}
       name="barcode"
       label="Or type the barcode"
-      placeholder="Digits under the bars"
+      placeholder="8 to 13 digits"
       keyboardType="number-pad"
       returnKeyType="search"
       onSubmitEditing={() => submitBarcode()}

@@ -7,7 +7,6 @@ import { IconButton } from '../../components/IconButton';
 import type { CameraPreviewProps } from '../../services/barcodeCamera';
 import { useServices } from '../../services/ServicesContext';
 import { DARK_COLORS, LIGHT_COLORS, RADII, SPACING } from '../../theme/tokens';
-import { useColors } from '../../theme/useColors';
 
 const FRAME_WIDTH = 240;
 const FRAME_HEIGHT = 140;
@@ -30,30 +29,26 @@ function ScanFrame() {
 /** The camera runs only while `isActive`. */
 export function Viewfinder({ isActive, ...previewProps }: Props) {
   const { Preview } = useServices().barcodeCamera;
-  const colors = useColors();
   const [isTorchOn, setIsTorchOn] = useState(false);
   return (
     <View style={styles.viewfinder}>
       {isActive && <Preview isTorchOn={isTorchOn} {...previewProps} />}
-      <View aria-hidden style={styles.frame}>
+      <View style={styles.guide}>
         <ScanFrame />
+        <AppText isCentered variant="control" style={styles.hint}>
+          Hold the barcode in the frame
+        </AppText>
       </View>
-      <View style={styles.controls}>
-        <View style={[styles.hint, { backgroundColor: colors.surface }]}>
-          <AppText isCentered variant="control">
-            Hold the barcode inside the frame
-          </AppText>
-        </View>
-        <IconButton
-          role="switch"
-          aria-checked={isTorchOn}
-          label="Torch"
-          icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-          color={isTorchOn ? 'onPrimary' : 'text'}
-          backgroundColor={isTorchOn ? 'primary' : 'surface'}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      </View>
+      <IconButton
+        role="switch"
+        aria-checked={isTorchOn}
+        label="Torch"
+        icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+        color={isTorchOn ? 'onPrimary' : 'text'}
+        backgroundColor={isTorchOn ? 'primary' : 'surface'}
+        onPress={() => setIsTorchOn(!isTorchOn)}
+        style={styles.torch}
+      />
     </View>
   );
 }
@@ -61,17 +56,26 @@ export function Viewfinder({ isActive, ...previewProps }: Props) {
 const styles = StyleSheet.create({
   viewfinder: {
     flexGrow: 1,
+    alignItems: 'center',
     overflow: 'hidden',
     borderRadius: RADII.sheet,
     backgroundColor: DARK_COLORS.divider,
   },
-  frame: {
+  guide: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingTop: SPACING.xxl,
+    gap: SPACING.md,
+    padding: SPACING.md,
     pointerEvents: 'none',
   },
-  controls: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md },
-  hint: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACING.md, borderRadius: RADII.pill },
+  hint: {
+    overflow: 'hidden',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.field,
+    color: DARK_COLORS.text,
+    backgroundColor: DARK_COLORS.background,
+  },
+  torch: { marginBottom: SPACING.lg },
 });
