@@ -9,7 +9,8 @@ import { Sheet } from '../components/Sheet';
 import { SwipeableRow } from '../components/SwipeableRow';
 import { useRunAction } from '../components/useRunAction';
 import { useQuery } from '../database/useQuery';
-import { FOOD_TYPE_LABELS, type Food } from './food';
+import { describeFood } from '../meals/mealText';
+import type { Food } from './food';
 import { listOwnerFoods } from './foodRepository';
 import { getAmountHref, type MealParams } from './mealParams';
 import { useDeleteFood } from './useDeleteFood';
@@ -17,11 +18,10 @@ import { useDeleteFood } from './useDeleteFood';
 function OwnerFoodRow({ food, mealParams }: { food: Food; mealParams: MealParams }) {
   const deleteFood = useDeleteFood();
   const runAction = useRunAction();
-  const details = [food.brand, FOOD_TYPE_LABELS[food.type], `${food.kcalPer100g} kcal/100 g`];
   return (
     <SwipeableRow
       title={food.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={describeFood(food)}
       hasChevron={!mealParams.catId}
       action={
         mealParams.catId && (

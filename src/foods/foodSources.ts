@@ -1,4 +1,4 @@
-export type FoodSource = {
+type FoodSource = {
   /** The value of `source` in assets/foods.json. An entry with two sources joins them with "+". */
   id: string;
   name: string;
