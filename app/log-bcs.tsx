@@ -1,1 +1,1 @@
-export { LogBcsScreen as default } from '../src/bcs/LogBcsScreen';
+export { LogBcsScreen as default } from '../src/bcs/log/LogBcsScreen';

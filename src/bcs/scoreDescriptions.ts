@@ -1,3 +1,5 @@
+import { MAX_SCORE } from './score';
+
 type ScoreDescription = { label: string; ribs: string; fromAbove: string; fromSide: string };
 
 /** What an owner feels and sees at each score, written from the facts of the WSAVA 9-point scale. */
@@ -67,4 +69,14 @@ export function getScoreDescription(score: number): ScoreDescription {
 /** Returns the class of `score`, such as "Slightly overweight". */
 export function getScoreLabel(score: number): string {
   return getScoreDescription(score).label;
+}
+
+/** "6 of 9" */
+export function formatScore(score: number): string {
+  return `${score} of ${MAX_SCORE}`;
+}
+
+/** "6 of 9, Slightly overweight" */
+export function describeScore(score: number): string {
+  return `${formatScore(score)}, ${getScoreLabel(score)}`;
 }

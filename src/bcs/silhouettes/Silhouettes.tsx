@@ -1,20 +1,13 @@
 import { memo, useId } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path } from 'react-native-svg';
 
-import type { Shape } from './geometry';
+import type { Drawing, Shape } from './geometry';
 import { PAINTS } from './paints';
 import { createSideView } from './sideView';
 import { createTopView } from './topView';
 
 const OUTLINE_WIDTH = 2.2;
-
-const VIEWS = {
-  side: { createDrawing: createSideView, label: 'from the side' },
-  top: { createDrawing: createTopView, label: 'from above' },
-};
-
-type SilhouetteProps = { score: number; view: keyof typeof VIEWS; height: number };
 
 function ShapeLayer({ shape }: { shape: Shape }) {
   const clipId = useId();
@@ -46,17 +39,11 @@ function ShapeLayer({ shape }: { shape: Shape }) {
   );
 }
 
-/** The reference drawing of one body condition score; its width follows from `height`. */
-export const Silhouette = memo(function Silhouette({ score, view, height }: SilhouetteProps) {
-  const { createDrawing, label } = VIEWS[view];
-  const { viewBox, shapes } = createDrawing(score);
+function DrawingView({ drawing: { viewBox, shapes }, label }: { drawing: Drawing; label: string }) {
+  const { x, y, width, height } = viewBox;
   return (
-    <View accessible role="img" aria-label={`A cat at score ${score}, seen ${label}`}>
-      <Svg
-        width={(height * viewBox.width) / viewBox.height}
-        height={height}
-        viewBox={`${viewBox.x} ${viewBox.y} ${viewBox.width} ${viewBox.height}`}
-      >
+    <View accessible role="img" aria-label={label} style={{ flex: width, aspectRatio: width / height }}>
+      <Svg width="100%" height="100%" viewBox={`${x} ${y} ${width} ${height}`}>
         <G strokeLinecap="round" strokeLinejoin="round">
           {shapes.map((shape, index) => (
             <ShapeLayer key={index} shape={shape} />
@@ -65,4 +52,16 @@ export const Silhouette = memo(function Silhouette({ score, view, height }: Silh
       </Svg>
     </View>
   );
+}
+
+/** The side and top reference drawings of `score`, at one scale. They fill the width of their parent. */
+export const Silhouettes = memo(function Silhouettes({ score }: { score: number }) {
+  return (
+    <View style={styles.row}>
+      <DrawingView drawing={createSideView(score)} label={`A cat at score ${score}, from the side`} />
+      <DrawingView drawing={createTopView(score)} label={`A cat at score ${score}, from above`} />
+    </View>
+  );
 });
+
+const styles = StyleSheet.create({ row: { width: '100%', flexDirection: 'row', alignItems: 'flex-start' } });
