@@ -11,7 +11,7 @@ test('The paywall and a purchase', async ({ app }) => {
   await app.navigate('/paywall?feature=addCat');
   await app.expectText('Yearly');
   await captureScreen(app, 'paywall');
-  await captureScreen(app, 'paywall-whole', { height: 950 });
+  await captureScreen(app, 'paywall-short-window', { height: 750 });
   await app.press('Close');
   await app.navigate('/paywall');
   await app.press(/^Lifetime/, 'radio');
@@ -25,7 +25,7 @@ test('The paywall and a purchase', async ({ app }) => {
   await setStoreMode(app, 'hang');
   await app.press('Continue');
   await captureScreen(app, 'paywall-purchasing', BRIEF);
-  await app.page.getByText('taking too long').waitFor({ timeout: 2 * TRANSACTION_TIMEOUT_MS });
+  await app.page.getByText('has not answered yet').waitFor({ timeout: 2 * TRANSACTION_TIMEOUT_MS });
   await captureScreen(app, 'paywall-purchase-timeout', BRIEF);
   await setStoreMode(app, 'grant');
   await app.press('Continue');

@@ -28,6 +28,11 @@ export const OUTCOME_WORDING: Record<StoreOutcome, Wording> = {
   timeout: {
     tone: 'warning',
     title: 'The store is taking too long',
+    message: 'Please try again in a moment.',
+  },
+  purchaseTimeout: {
+    tone: 'warning',
+    title: 'The store has not answered yet',
     message: 'If you have paid, Premium starts when you next open the app. Otherwise, try again.',
   },
   unreachable: {

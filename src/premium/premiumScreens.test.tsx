@@ -46,7 +46,7 @@ function renderLapsed(url = '/') {
 describe('the paywall', () => {
   test('names the feature that led there', async () => {
     await renderPaywall('grant', '/paywall?feature=report');
-    expectText('You have used your free report.');
+    expectText('A second report needs Premium.');
   });
 
   test('ignores an unknown feature in a link', async () => {
@@ -98,6 +98,16 @@ describe('the paywall', () => {
     expectText('$19.99');
   });
 
+  test('a retry clears the failure of an earlier restore', async () => {
+    const app = await renderPaywall('unreachable');
+    await pressControl('Restore purchase');
+    app.billing.setMode('grant');
+
+    await pressControl('Try again');
+
+    expect(screen.queryByText('The store cannot be reached')).toBeNull();
+  });
+
   test('shows no price if the store is unavailable', async () => {
     await renderPaywall('unavailable');
     expectText('The store is not available');
@@ -109,7 +119,7 @@ describe('the paywall', () => {
     ['refuse', 'The store declined the purchase'],
     ['defer', 'Waiting for approval'],
     ['unreachable', 'The store cannot be reached'],
-    ['hang', 'The store is taking too long'],
+    ['hang', 'The store has not answered yet'],
   ] as const)('a purchase in store mode %s shows "%s" and can be retried', async (mode, expectedTitle) => {
     (await renderPaywall('grant')).billing.setMode(mode);
 

@@ -80,7 +80,7 @@ describe('purchaseProduct', () => {
     ['cancel', 'cancelled'],
     ['refuse', 'refused'],
     ['defer', 'pending'],
-    ['hang', 'timeout'],
+    ['hang', 'purchaseTimeout'],
     ['unreachable', 'unreachable'],
     ['unavailable', 'unavailable'],
   ])('store mode %s gives %s and leaves the free tier', async (mode, expected) => {

@@ -17,7 +17,8 @@ export const TRANSACTION_TIMEOUT_MS = 30_000;
 type StoreContext = Pick<DataContext, 'preferences' | 'clock'> & { billing: Billing };
 
 export type StoreFailure = 'timeout' | 'unreachable' | 'unavailable';
-export type StoreOutcome = PurchaseStatus | StoreFailure | 'restored' | 'nothingToRestore' | 'notSaved';
+export type StoreOutcome =
+  PurchaseStatus | StoreFailure | 'purchaseTimeout' | 'restored' | 'nothingToRestore' | 'notSaved';
 
 /** Resolves to the result of `request` or to the cause of its failure. `request` continues after a timeout. */
 async function runStoreRequest<Result>(
@@ -62,12 +63,14 @@ export function loadProducts(billing: Billing): Promise<Product[] | StoreFailure
   }, PRODUCTS_TIMEOUT_MS);
 }
 
-export function purchaseProduct(context: StoreContext, productId: ProductId): Promise<StoreOutcome> {
-  return runStoreRequest(async () => {
+/** Resolves to `purchaseTimeout` after a timeout, because the owner may still be charged. */
+export async function purchaseProduct(context: StoreContext, productId: ProductId): Promise<StoreOutcome> {
+  const outcome = await runStoreRequest(async () => {
     const status = await context.billing.purchase(productId);
     if (status !== 'purchased') return status;
     return (await saveEntitlement(context, { productId })) ? 'purchased' : 'notSaved';
   }, TRANSACTION_TIMEOUT_MS);
+  return outcome === 'timeout' ? 'purchaseTimeout' : outcome;
 }
 
 export function restorePurchase(context: StoreContext): Promise<StoreOutcome> {

@@ -32,6 +32,7 @@ export function useStoreActions(onSuccess?: (outcome: StoreOutcome) => void) {
   return {
     runningAction,
     outcome,
+    clearOutcome: () => setOutcome(null),
     startPurchase: (productId: ProductId) =>
       runAction('purchase', () => purchaseProduct(services, productId)),
     startRestore: () => runAction('restore', () => restorePurchase(services)),

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -17,14 +17,19 @@ import type { PaywallReason } from './paywallReason';
 import { describeTerms, getHeadline } from './paywallWording';
 import { PLAN_HEIGHT, PlanPicker } from './PlanPicker';
 import { useProducts } from './useProducts';
+import { useUsableHeight } from './useUsableHeight';
+
+/** Keeps a notice in large text from pushing the button off the screen. */
+const MAX_NOTICE_HEIGHT_FRACTION = 0.35;
 
 /** Offers the plans. Its parent replaces it as soon as premium is active. */
 export function Paywall({ reason }: { reason?: PaywallReason }) {
   const isLargeText = useIsLargeText();
+  const maxNoticeHeight = useUsableHeight() * MAX_NOTICE_HEIGHT_FRACTION;
   const showSnackbar = useShowSnackbar();
   const productsState = useProducts();
   const [selectedId, setSelectedId] = useState<ProductId>();
-  const { runningAction, outcome, startPurchase, startRestore } = useStoreActions((success) => {
+  const { runningAction, outcome, clearOutcome, startPurchase, startRestore } = useStoreActions((success) => {
     // With a reason, the owner is already on the next screen.
     if (reason) showSnackbar({ text: `${OUTCOME_WORDING[success].title}. Thank you!` });
   });
@@ -48,10 +53,18 @@ export function Paywall({ reason }: { reason?: PaywallReason }) {
     if (productsState.status !== 'error') return <Button isBusy label="Loading prices" />;
     if (loadFailure === 'unavailable')
       return <Button label="Keep using the free version" onPress={closeScreen} />;
-    return <Button label="Try again" onPress={productsState.retry} />;
+    return (
+      <Button
+        label="Try again"
+        onPress={() => {
+          clearOutcome();
+          productsState.retry();
+        }}
+      />
+    );
   }
 
-  const restoreButton = (
+  const restoreButton = loadFailure !== 'unavailable' && (
     <Button
       variant="text"
       label="Restore purchase"
@@ -64,7 +77,11 @@ export function Paywall({ reason }: { reason?: PaywallReason }) {
 
   const footer = (
     <>
-      {noticeOutcome && <StoreNotice outcome={noticeOutcome} />}
+      {noticeOutcome && (
+        <ScrollView tabIndex={0} style={{ maxHeight: maxNoticeHeight }}>
+          <StoreNotice outcome={noticeOutcome} />
+        </ScrollView>
+      )}
       {product && (
         <AppText isCentered variant="control" color="textMuted" style={styles.terms}>
           {describeTerms(product)}
@@ -94,9 +111,9 @@ export function Paywall({ reason }: { reason?: PaywallReason }) {
       {isLargeText && restoreButton}
       {product && (
         <AppText isCentered variant="caption" color="textMuted">
-          Monthly and yearly plans renew automatically unless you cancel in your store account at least 24
-          hours before the period ends. If Premium ends, nothing is deleted. Weigh-ins, meals, scores and
-          reminders for one cat stay free.
+          Your store account is charged today. Monthly and yearly plans renew automatically unless you cancel
+          in your store account at least 24 hours before the period ends. If Premium ends, nothing is deleted.
+          Weigh-ins, meals, scores and reminders for one cat stay free.
         </AppText>
       )}
     </PaywallLayout>

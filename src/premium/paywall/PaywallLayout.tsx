@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText';
@@ -9,6 +9,7 @@ import { IconButton } from '../../components/IconButton';
 import { ScreenBody } from '../../components/ScreenBody';
 import { GUTTER, RADII, SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
+import { useUsableHeight } from './useUsableHeight';
 
 const SHORT_WINDOW_HEIGHT = 700;
 
@@ -24,10 +25,10 @@ type Props = PropsWithChildren<{
 export function PaywallLayout({ title, message, footer, isHeroLarge, children }: Props) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isWindowShort = useUsableHeight() < SHORT_WINDOW_HEIGHT;
   // An iOS sheet starts below the status bar; an Android modal covers the window.
   const topInset = Platform.OS === 'ios' ? 0 : insets.top;
-  const illustrationWidth = (isWindowShort ? 104 : 164) * (isHeroLarge ? 1.7 : 1);
+  const illustrationWidth = (isWindowShort ? 96 : 164) * (isHeroLarge ? 1.7 : 1);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.background, paddingBottom: insets.bottom }]}>
@@ -66,7 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
     paddingHorizontal: GUTTER,
-    paddingTop: SPACING.xs,
+    paddingTop: SPACING.md,
     paddingBottom: SPACING.lg,
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,

@@ -19,9 +19,9 @@ test('no saving is claimed without a monthly price', () => {
 });
 
 test.each([
-  ['monthly', '5 € a month, charged today. Renews until you cancel. No trial.'],
-  ['yearly', '5 € a year, charged today. Renews until you cancel. No trial.'],
-  ['lifetime', '5 € once, charged today. Nothing renews. No trial.'],
+  ['monthly', '5 € a month, renews until you cancel. No trial.'],
+  ['yearly', '5 € a year, renews until you cancel. No trial.'],
+  ['lifetime', '5 € once, nothing renews. No trial.'],
 ])('the terms of %s state the store price and the renewal', (productId, expected) => {
   expect(describeTerms(createProduct(productId, 5))).toBe(expected);
 });

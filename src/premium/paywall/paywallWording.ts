@@ -12,10 +12,10 @@ const HEADLINES: Record<PaywallReason, Headline> = {
   readOnlyCat: { title: 'Keep tracking every cat', message: 'Logging for more than one cat needs Premium.' },
   scanner: { title: 'Scan it, skip the typing', message: 'Scanning barcodes needs Premium.' },
   bcsPhotos: { title: 'See the change', message: 'Body condition photos need Premium.' },
-  report: { title: 'Ready for every vet visit', message: 'You have used your free report.' },
+  report: { title: 'Ready for every vet visit', message: 'A second report needs Premium.' },
 };
 
-const DEFAULT_HEADLINE: Headline = { title: 'More for your cats', message: 'Four extras, in one purchase.' };
+const DEFAULT_HEADLINE: Headline = { title: 'More for your cats', message: 'Four extras, with every plan.' };
 
 const BENEFITS: Benefit[] = [
   {
@@ -68,8 +68,8 @@ export function formatPlanPrice({ id, displayPrice }: Product): string {
 }
 
 export function describeTerms(product: Product): string {
-  const renewal = product.id === 'lifetime' ? 'Nothing renews.' : 'Renews until you cancel.';
-  return `${formatPlanPrice(product)}, charged today. ${renewal} No trial.`;
+  const renewal = product.id === 'lifetime' ? 'nothing renews' : 'renews until you cancel';
+  return `${formatPlanPrice(product)}, ${renewal}. No trial.`;
 }
 
 /** The saving of the yearly plan over twelve monthly payments, rounded down, or null under 1%. */
