@@ -46,7 +46,7 @@ function UnansweredOffer() {
     ? PERMISSION_WORDING.undetermined
     : {
         title: 'Would reminders help?',
-        message: `One for meals at ${feedingTime}, and one for a weigh-in on ${getWeekdayName(schedule.weighDay)}s at ${weighTime}. Each stays silent once you’ve logged.`,
+        message: `Meals daily at ${feedingTime}, weigh-ins on ${getWeekdayName(schedule.weighDay)}s at ${weighTime}. They stay silent if you’ve already logged.`,
         actionLabel: 'Turn on reminders',
       };
   const declineOffer = () => runAction(() => preferences.set(REMINDER_OFFER_ANSWERED, true));

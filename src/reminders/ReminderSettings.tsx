@@ -94,7 +94,6 @@ export function ReminderSettings() {
           />
         </>
       )}
-      <Divider />
     </>
   );
 }

@@ -30,7 +30,7 @@ export function describeReminder(
 export const PERMISSION_WORDING = {
   denied: {
     title: 'Notifications are off',
-    message: 'Reminders can’t appear until you allow notifications for Tabbyweight in your phone’s settings.',
+    message: 'To get reminders, allow notifications for Tabbyweight in your phone’s settings.',
     actionLabel: 'Open phone settings',
   },
   undetermined: {
