@@ -35,7 +35,9 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: Props) {
         {...rowProps}
         value={
           <Switch
-            aria-label={rowProps.title}
+            accessible
+            // Unlike View, Switch does not translate `aria-label`.
+            accessibilityLabel={rowProps.title}
             value={value}
             onValueChange={changeValue}
             trackColor={{ false: colors.outline, true: colors.primary }}

@@ -1,6 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 
 import { insertSampleMeals } from '../../dev/scenarios/sampleMeals';
 import { createFakeServices } from '../../test/fakes/services';
@@ -145,7 +146,8 @@ describe('Settings', () => {
     jest.spyOn(app.keyValueStorage, 'multiSet').mockRejectedValue(new Error('Disk full'));
     await setSwitch('Feeding reminder', true);
     expect(screen.getByText('That could not be saved. Please try again.')).toBeOnTheScreen();
-    expect(screen.getByRole('switch', { name: 'Feeding reminder' })).not.toBeChecked();
+    const valuePropName = Platform.OS === 'android' ? 'on' : 'value';
+    expect(screen.getByRole('switch', { name: 'Feeding reminder' })).toHaveProp(valuePropName, false);
   });
 
   test('a failed permission request is reported', async () => {
