@@ -30,16 +30,17 @@ async function applyChanges(context: DataContext, transaction: Transaction, cat:
   await recalculateTarget(transaction, changedCat, today);
 }
 
-/** Creates the cat with its first weigh-in and target, selects it, and resolves to its id. */
-export function addCat(context: DataContext, { profile, weightKg, photo }: CatInput): Promise<string> {
+/** Creates the cat with its first weigh-in and target, and selects it. */
+export async function addCat(context: DataContext, { profile, weightKg, photo }: CatInput): Promise<void> {
   const { database, preferences, clock, createId } = context;
-  return runWithFileCleanup(context, () =>
+  const catId = createId();
+  await runWithFileCleanup(context, () =>
     database.write(async (transaction) => {
       assertFeatureAllowed(preferences, await listCats(transaction), 'addCat');
       const photoFile = await storePhoto(context, photo);
       const cat = {
         ...profile,
-        id: createId(),
+        id: catId,
         photoFile,
         createdAt: clock.now().toISOString(),
         archived: false,
@@ -47,10 +48,10 @@ export function addCat(context: DataContext, { profile, weightKg, photo }: CatIn
       await transaction.insertRows('cats', [cat]);
       await insertTodaysWeight(context, transaction, cat.id, weightKg);
       await recalculateTarget(transaction, cat, toLocalDate(clock.now()));
-      await preferences.set(SELECTED_CAT_ID, cat.id);
-      return cat.id;
     }),
   );
+  // The cat is saved, so a failure to select it must not invite a second save.
+  await preferences.set(SELECTED_CAT_ID, catId).catch(() => undefined);
 }
 
 /** A `weightKg` that differs from the latest weigh-in is logged as today's. */
