@@ -32,6 +32,9 @@ export type Services = {
   files: FileStorage;
   clock: Clock;
   locale: DeviceLocale;
+  /** Returns the system's current IANA time zone. */
+  getTimeZoneId(): string | null;
+  reloadApp(): void;
   createId(): string;
   subscribeToForeground(listener: () => void): Unsubscribe;
   openSystemSettings(): void;

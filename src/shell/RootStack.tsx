@@ -5,6 +5,7 @@ import { useLifeStageSync } from '../cats/useLifeStageSync';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
 import { useReminderSync } from '../reminders/useReminderSync';
 import { useColors } from '../theme/useColors';
+import { useTimeZoneReload } from './useTimeZoneReload';
 
 const MODAL_ROUTES = [
   'cat-editor',
@@ -28,6 +29,7 @@ function BackgroundSync() {
   useLifeStageSync();
   useEntitlementSync();
   useReminderSync();
+  useTimeZoneReload();
   return null;
 }
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../test/fakes/services';
-import { failStatements, pressControl, renderApp, renderRoutes } from '../../test/renderApp';
+import { failStatements, pressControl, renderApp, renderRoutes, resumeApp } from '../../test/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -41,4 +41,24 @@ test('an unknown link leads back to Today', async () => {
   await renderApp({ url: '/no-such-page' });
   await pressControl('Go to Today');
   expect(screen.getByText('Target 240 kcal')).toBeOnTheScreen();
+});
+
+describe('after a time zone change', () => {
+  async function changeTimeZoneAt(url) {
+    const app = await renderApp({ url });
+    app.getTimeZoneId.mockReturnValue('Asia/Tokyo');
+    await resumeApp(app);
+    return app;
+  }
+
+  test('a tab reloads the app', async () => {
+    expect((await changeTimeZoneAt('/')).reloadApp).toHaveBeenCalledTimes(1);
+  });
+
+  test('an open form defers the reload until it closes', async () => {
+    const app = await changeTimeZoneAt('/log-weight');
+    expect(app.reloadApp).not.toHaveBeenCalled();
+    await pressControl('Close');
+    expect(app.reloadApp).toHaveBeenCalledTimes(1);
+  });
 });

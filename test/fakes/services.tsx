@@ -25,6 +25,8 @@ export function createFakeServices() {
     ...createFakeStorageServices(),
     subscribeToForeground: foregroundEvents.subscribe,
     emitForeground: foregroundEvents.emit,
+    getTimeZoneId: jest.fn().mockReturnValue('Europe/London'),
+    reloadApp: jest.fn(),
     openSystemSettings: jest.fn(),
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     dialogs: { confirm: jest.fn().mockResolvedValue(true) },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import type { DateTimePickerProps } from '../../services/dateTimePicker';
 import { useServices } from '../../services/ServicesContext';
@@ -36,12 +36,15 @@ export function DateTimeField<Values extends FieldValues>({
   const boxStyle = useInputBoxStyle({ isActive: isOpen, hasError: !!error });
 
   const isDate = pickerProps.mode === 'date';
+  const pickerValue = value ?? (isDate ? today : '12:00');
   const formatValue = () =>
     isDate ? formatDayLabel(value, today) : formatTime(value, locale.uses24HourClock);
   const text = value ? formatValue() : `Choose a ${pickerProps.mode}`;
 
   function togglePicker() {
     Keyboard.dismiss();
+    // The iOS picker reports only changes, so the value that it opens on could not be chosen otherwise.
+    if (!isOpen && Platform.OS === 'ios') onChange(pickerValue);
     setIsOpen(!isOpen);
   }
 
@@ -62,7 +65,7 @@ export function DateTimeField<Values extends FieldValues>({
         <DateTimePicker
           {...pickerProps}
           label={label}
-          value={value ?? (isDate ? today : '12:00')}
+          value={pickerValue}
           onChange={onChange}
           onClose={() => setIsOpen(false)}
         />

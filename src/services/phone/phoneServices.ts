@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { reloadAppAsync } from 'expo';
 import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { openSettings } from 'expo-linking';
@@ -30,6 +31,8 @@ export function createPhoneServices(): Services {
       regionCode: getLocales()[0].regionCode,
       uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
     },
+    getTimeZoneId: () => getCalendars()[0].timeZone,
+    reloadApp: () => void reloadAppAsync(),
     createId: randomUUID,
     subscribeToForeground(listener) {
       const subscription = AppState.addEventListener('change', (state) => {
