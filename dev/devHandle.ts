@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
 import type { DataContext } from '../src/services/dataContext';
+import { toLocalDate } from '../src/utils/localDate';
 import type { DevServices } from './devServices';
-import { loadScenario, type ScenarioName } from './scenarios/scenarios';
+import { createDailySeed, loadScenario, type ScenarioName } from './scenarios/scenarios';
 import { seedCat, type CatSeed } from './scenarios/seedCat';
 import { setTextScale } from './standIns/textScale';
 
@@ -13,6 +14,8 @@ export function createDevHandle(services: DevServices & DataContext) {
     router,
     setTextScale,
     loadScenario: (name: ScenarioName) => loadScenario(services, name),
+    seedDailyCat: (dayCount: number) =>
+      seedCat(services, createDailySeed(toLocalDate(services.clock.now()), dayCount)),
     seedCat: (seed: CatSeed) => seedCat(services, seed),
   };
 }
