@@ -70,3 +70,17 @@ test('three cats through a lapse and a renewal', async ({ app }) => {
     await expect(app.page.getByRole('radio')).toHaveText([/Miso4\.0 kg/, /Biscuit5\.8 kg/, /Pixel3\.0 kg/]);
   });
 });
+
+test('the dev menu simulates a reinstall that Restore purchase recovers from', async ({ app }) => {
+  await app.page.getByTestId('dev-menu-button').dispatchEvent('click');
+  await app.press('Grant premium');
+  await app.expectText('Fake store: premium');
+  await app.press(/^Simulate a reinstall/);
+  await app.expectText('Fake store: free');
+
+  await app.open('/settings');
+  await app.expectText('Free version');
+  await app.press('Restore purchase');
+
+  await app.expectText('Premium is active');
+});

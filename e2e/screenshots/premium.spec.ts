@@ -73,8 +73,10 @@ test('The cat switcher with one cat or none', async ({ app }) => {
   await app.expectText('Life stage');
   await captureScreen(app, 'switcher-one-cat', BRIEF);
   await app.press('Archive Miso');
+  await app.expectText('Every cat is archived');
   await captureScreen(app, 'switcher-all-archived');
   await app.press('Delete Miso');
+  await app.expectText('No cats yet');
   await captureScreen(app, 'switcher-empty', BRIEF);
 });
 

@@ -1,5 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 
+import { Divider } from '../components/Divider';
 import { ListRow } from '../components/ListRow';
 import { SectionHeader } from '../components/SectionHeader';
 import { usePreference } from '../preferences/usePreference';
@@ -48,14 +49,19 @@ export function PremiumSettings() {
         icon={entitlement.premium ? 'checkmark-circle' : 'paw-outline'}
         {...describeStatus(entitlement, isFreeReportUsed)}
       />
+      <Divider />
       {!entitlement.premium && (
-        <ListRow
-          hasChevron
-          icon="sparkles-outline"
-          title={upgradeAction.label}
-          subtitle="More cats, scanning, photos and reports."
-          onPress={upgradeAction.onPress}
-        />
+        <>
+          {' '}
+          <ListRow
+            hasChevron
+            icon="sparkles-outline"
+            title={upgradeAction.label}
+            subtitle="More cats, scanning, photos and reports."
+            onPress={upgradeAction.onPress}
+          />
+          <Divider />
+        </>
       )}
       <ListRow
         icon="refresh-outline"
@@ -66,6 +72,7 @@ export function PremiumSettings() {
         onPress={startRestore}
       />
       {outcome && !isOutcomeStale && <StoreNotice isInset outcome={outcome} />}
+      <Divider />
     </>
   );
 }

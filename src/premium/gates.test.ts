@@ -1,6 +1,10 @@
 import { seedCat } from '../../dev/scenarios/seedCat';
+import { exportText } from '../../test/backupData';
 import { createTestContext } from '../../test/createTestContext';
+import { createDocument } from '../../test/fakes/documentPicker';
 import { grantPremium, lapsePremium } from '../../test/grantPremium';
+import { parseBackup } from '../backup/parseBackup';
+import { restoreBackup } from '../backup/restoreBackup';
 import { addCat, deleteCat, switchToMaintain, updateCat } from '../cats/catCommands';
 import { listCats } from '../cats/catRepository';
 import { archiveCat, unarchiveCat } from '../cats/switcher/archiveCommands';
@@ -64,6 +68,17 @@ test('premium allows every feature', async () => {
   expect(await listAllowedFeatures()).toEqual(GATED_FEATURES);
 });
 
+test('a backup from a premium phone changes neither the entitlement nor the free report', async () => {
+  const premiumContext = await createTestContext();
+  await seedCat(premiumContext);
+  await grantPremium(premiumContext);
+  await context.preferences.set(FREE_REPORT_USED, true);
+
+  await restoreBackup(context, await parseBackup(createDocument(await exportText(premiumContext))));
+
+  expect(await listAllowedFeatures()).toEqual([]);
+});
+
 describe('after a lapse', () => {
   let miso, biscuit;
   beforeEach(async () => {
@@ -90,6 +105,10 @@ describe('after a lapse', () => {
     await expect(runCommand()).rejects.toMatchObject({
       userMessage: 'Biscuit is read-only without Premium. Nothing has been deleted.',
     });
+  });
+
+  test('a read-only cat is exported', async () => {
+    expect(await exportText(context)).toContain('Biscuit');
   });
 
   test('a read-only cat can be archived', async () => {
