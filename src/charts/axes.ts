@@ -3,6 +3,8 @@ import { AXIS_LABEL_GAP, buildSegmentsPath, type Box, type Point } from './plot'
 import type { ValueTick } from './valueAxis';
 
 const TICK_LENGTH = 4;
+/** A grid line this near the bottom serves as the time axis, because two lines would look like a mistake. */
+const AXIS_MERGE_DISTANCE = 10;
 /** Height of digits and capitals, relative to the font size. */
 const CAP_HEIGHT_EM = 0.7;
 
@@ -12,14 +14,16 @@ export type ChartText = Point & { label: string; anchor: 'start' | 'middle' | 'e
 
 /** Draws a line across the plot at each value tick, and the time axis with its tick marks. */
 export function buildGridPath({ plot, timeTicks, valueTicks }: Axes): string {
-  const lineYs = new Set([...valueTicks.map(({ y }) => y), plot.bottom]);
+  const valueYs = valueTicks.map(({ y }) => y);
+  const axisY = valueYs.find((y) => plot.bottom - y < AXIS_MERGE_DISTANCE) ?? plot.bottom;
+  const lineYs = new Set([...valueYs, axisY]);
   const lines = [...lineYs].map((y): [Point, Point] => [
     { x: plot.left, y },
     { x: plot.right, y },
   ]);
   const marks = timeTicks.map(({ x }): [Point, Point] => [
-    { x, y: plot.bottom },
-    { x, y: plot.bottom + TICK_LENGTH },
+    { x, y: axisY },
+    { x, y: axisY + TICK_LENGTH },
   ]);
   return buildSegmentsPath([...lines, ...marks]);
 }

@@ -3,7 +3,7 @@ import { listMultiples, type Interval } from './plot';
 export type ValueTick = { y: number; label: string };
 
 const ROUND_FACTORS = [1, 2, 5];
-const MAX_INTERVAL_COUNT = 6;
+const MAX_INTERVAL_COUNT = 7;
 const MIN_SPACING_EM = 1.3;
 
 function roundStepUp(step: number): number {

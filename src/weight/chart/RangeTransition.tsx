@@ -20,7 +20,9 @@ export function RangeTransition({ range, children }: PropsWithChildren<{ range: 
     return { opacity: 1 - Math.abs(remainder), transform: [{ scaleX: 1 + MAX_ZOOM * remainder }] };
   });
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, styles.layer, animatedStyle]}>{children}</Animated.View>
+    <Animated.View testID="chart-transition" style={[StyleSheet.absoluteFill, styles.layer, animatedStyle]}>
+      {children}
+    </Animated.View>
   );
 }
 

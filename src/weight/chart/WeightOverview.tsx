@@ -26,7 +26,7 @@ import { SummaryFigures } from './SummaryFigures';
 import { buildSummaryFigures } from './summaryText';
 
 /** The height of the drawing is a fixed part plus a part that grows with its labels. */
-const CHART_HEIGHT = { fixed: 180, perFontPoint: 5 };
+const CHART_HEIGHT = { fixed: 196, perFontPoint: 5 };
 
 const RANGE_OPTIONS = CHART_RANGES.map((range) => ({
   value: range,

@@ -105,6 +105,19 @@ describe('buildWeightChartGeometry', () => {
     expect(target.labelPosition.x).toBeGreaterThan((plot.left + plot.right) / 2);
   });
 
+  it('lifts the target label above weigh-ins that lie along the whole line', () => {
+    const weightsKg = Array.from({ length: 27 }, (_, index) => 4 + (index % 2 ? 0.015 : -0.015));
+    const { target, points } = buildGeometry(buildReadings(weightsKg), { targetWeightKg: 4 });
+    expect(target.labelPosition.y).toBeLessThan(Math.min(...points.map(({ y }) => y)));
+  });
+
+  it.each([
+    ['6M', false],
+    ['1Y', true],
+  ])('switches to small dots where hollow ones would hide the trend: %s', (range, isDense) => {
+    expect(buildGeometry(diet, { range }).isDense).toBe(isDense);
+  });
+
   it('draws the markers in the window and labels the newest of two that collide', () => {
     const markers = [
       { date: '2020-01-01', label: 'Neutered' },

@@ -1,9 +1,7 @@
 import { dropCollidingLabels, placeLabel, type AxisLabel } from '../../charts/axisLabels';
 import {
   AXIS_LABEL_GAP,
-  buildCirclesPath,
   buildSegmentsPath,
-  clampValue,
   getLabelFontSize,
   getTimeAxisHeight,
   roundCoordinate,
@@ -19,6 +17,7 @@ import type { LocalDate } from '../../utils/localDate';
 import { formatWeight, type WeightUnit } from '../../utils/units';
 import type { Reading } from '../reading';
 import type { TrendPoint } from '../trend';
+import { buildReadingDots } from './readingDots';
 import { placeTargetLabel } from './targetLabel';
 import { buildTrendPaths } from './trendPaths';
 import { splitTrendSegments } from './trendSegments';
@@ -26,15 +25,7 @@ import { buildWeightAxis } from './weightAxis';
 
 /** Keeps the dots and the cursor at both ends inside the plot. */
 const PLOT_INSET = 8;
-const READING_COLUMN_WIDTH = 3;
 const TREND_COLUMN_WIDTH = 4;
-const DOT_RADII: Interval = [2.25, 3.5];
-const DENSE_DOT_RADIUS = 1.3;
-/** With less width than this for each reading, hollow dots would merge into a chain. */
-const MIN_HOLLOW_DOT_SPACING = 4;
-/** A cluster this small stays hollow, because tiny dots would be hard to find. */
-const MAX_SPARSE_COUNT = 30;
-const DOT_RADIUS_PER_SPACING = 0.35;
 
 export type ChartMarker = { date: LocalDate; label: string };
 
@@ -99,16 +90,6 @@ function buildAxisBreakPath(plot: Box, breakY: number): string {
   return `M${right},${roundCoordinate(breakY)}l-2,-2.5l-4,5l-4,-5l-4,5l-2,-2.5`;
 }
 
-function buildDots(points: readonly ChartPoint[]) {
-  const dots = downsamplePoints(points, READING_COLUMN_WIDTH);
-  const spacing = (points.at(-1)!.x - points[0]!.x) / (points.length - 1);
-  const isDense = spacing < MIN_HOLLOW_DOT_SPACING && points.length > MAX_SPARSE_COUNT;
-  const radius = isDense
-    ? DENSE_DOT_RADIUS
-    : roundCoordinate(clampValue(spacing * DOT_RADIUS_PER_SPACING, DOT_RADII));
-  return { dots, isDense, readingsPath: buildCirclesPath(dots, radius) };
-}
-
 /** Lays out the chart for a date window. Returns null if the window holds fewer than two readings. */
 export function buildWeightChartGeometry(input: WeightChartInput): WeightChartGeometry | null {
   const { from, to, targetWeightKg, unit, width, height } = input;
@@ -132,7 +113,7 @@ export function buildWeightChartGeometry(input: WeightChartInput): WeightChartGe
     const trendKg = trendPoints[index]?.trendKg ?? weightKg;
     return { date, weightKg, trendKg, x: getX(date), y: getY(weightKg), trendY: getY(trendKg) };
   });
-  const { dots, isDense, readingsPath } = buildDots(points);
+  const { dots, isDense, readingsPath } = buildReadingDots(points);
   const toVertex = ({ date, trendKg, lowerKg, upperKg }: TrendPoint) => ({
     x: getX(date),
     y: getY(trendKg),

@@ -3,6 +3,8 @@ import { estimateTextWidth } from '../../charts/textWidth';
 
 const LINE_GAP = 4;
 const CLEARANCE = 5;
+/** Further distances from the line, in order of preference, for a cat whose weigh-ins lie along it. */
+const LABEL_OFFSETS_EM = [0, 0.75, 1.5];
 
 type TargetLabelInput = {
   label: string;
@@ -39,12 +41,13 @@ function countOverlaps(box: Box, { dots, trendLine }: TargetLabelInput): number 
 export function placeTargetLabel(input: TargetLabelInput): Point {
   const { label, targetY, plot, fontSize } = input;
   const width = estimateTextWidth(label, fontSize);
-  const tops = [targetY - LINE_GAP - fontSize, targetY + LINE_GAP].filter(
-    (top) => top >= plot.top && top + fontSize <= plot.bottom,
-  );
+  const tops = LABEL_OFFSETS_EM.flatMap((offsetEm) => {
+    const gap = LINE_GAP + offsetEm * fontSize;
+    return [targetY - gap - fontSize, targetY + gap];
+  }).filter((top) => top >= plot.top && top + fontSize <= plot.bottom);
   const lefts = [plot.left + LINE_GAP, plot.right - width, (plot.left + plot.right - width) / 2];
-  const candidates = lefts.flatMap((left) =>
-    tops.map((top) => ({ left, top, right: left + width, bottom: top + fontSize })),
+  const candidates = tops.flatMap((top) =>
+    lefts.map((left) => ({ left, top, right: left + width, bottom: top + fontSize })),
   );
   const overlapCounts = candidates.map((box) => countOverlaps(box, input));
   const box = candidates[overlapCounts.indexOf(Math.min(...overlapCounts))];

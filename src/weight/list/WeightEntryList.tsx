@@ -3,6 +3,7 @@ import { SectionList, StyleSheet } from 'react-native';
 
 import type { Cat } from '../../cats/cat';
 import { AppText } from '../../components/AppText';
+import { Divider } from '../../components/Divider';
 import { useIsCatEditable } from '../../premium/useGates';
 import { useWeightUnit } from '../../settings/useWeightUnit';
 import { GUTTER, SPACING } from '../../theme/tokens';
@@ -29,6 +30,7 @@ export function WeightEntryList({ cat, entries, header }: Props) {
       sections={sections}
       windowSize={WINDOW_SIZE}
       stickySectionHeadersEnabled
+      ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
       contentContainerStyle={styles.content}
       renderSectionHeader={({ section }) => (
@@ -49,5 +51,5 @@ export function WeightEntryList({ cat, entries, header }: Props) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.lg },
-  month: { paddingHorizontal: GUTTER, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  month: { paddingHorizontal: GUTTER, paddingTop: SPACING.lg, paddingBottom: SPACING.xs },
 });
