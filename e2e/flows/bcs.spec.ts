@@ -1,6 +1,7 @@
 import { expect, test, type App } from '../support/app';
 import { attachBcsPhotos } from '../support/attachBcsPhotos';
 import { grantPremium } from '../support/grantPremium';
+import { dragByTouch } from '../support/touchDrag';
 
 async function openTabWithPhotos(app: App) {
   await app.seedCat({
@@ -19,10 +20,9 @@ test('a swipe deletes a score, and Undo restores its photo', async ({ app, page 
   const photo = page.getByRole('button', { name: 'Open photo of Jan 10, score 5' }).locator('img');
   const row = page.getByRole('button', { name: /^5 of 9/ });
 
-  await row.hover({ position: { x: 300, y: 30 } });
-  await page.mouse.down();
-  await page.mouse.move(80, (await row.boundingBox())!.y + 30, { steps: 12 });
-  await page.mouse.up();
+  await row.scrollIntoViewIfNeeded();
+  const y = (await row.boundingBox())!.y + 30;
+  await dragByTouch(page, { x: 320, y }, { x: 80, y });
   await app.press('Delete score of Today, Jan 10');
   await expect(photo).toHaveCount(0);
   await app.press('Undo');
