@@ -5,8 +5,8 @@ import { GUTTER, RADII, SPACING, type ColorName } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { useIsLargeText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
-import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 type Tone = 'info' | 'neutral' | 'warning' | 'danger';
 
@@ -54,14 +54,11 @@ export function Notice({ tone = 'info', icon, title, children, actions = [], isI
         {actions.length > 0 && (
           <View style={styles.actions}>
             {actions.map(({ label, onPress }) => (
-              <Button
-                key={label}
-                variant="text"
-                color={foreground}
-                label={label}
-                onPress={onPress}
-                style={styles.action}
-              />
+              <Touchable key={label} aria-label={label} onPress={onPress} style={styles.action}>
+                <AppText isStrong variant="label" color={foreground} style={styles.actionLabel}>
+                  {label}
+                </AppText>
+              </Touchable>
             ))}
           </View>
         )}
@@ -81,5 +78,6 @@ const styles = StyleSheet.create({
   inset: { marginHorizontal: GUTTER, marginVertical: SPACING.sm },
   content: { flex: 1, gap: 2 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl, marginBottom: -SPACING.sm },
-  action: { maxWidth: '100%', justifyContent: 'flex-start' },
+  action: { maxWidth: '100%' },
+  actionLabel: { textDecorationLine: 'underline' },
 });

@@ -11,6 +11,7 @@ import { NewerDatabaseError } from '../database/migrate';
 import { useQuery } from '../database/useQuery';
 import type { Services } from '../services/services';
 import { ServicesProvider, type AppServices } from '../services/ServicesContext';
+import { ColorsProvider } from '../theme/useColors';
 import { FailureScreen } from './FailureScreen';
 import { openDataContext } from './openDataContext';
 
@@ -49,11 +50,13 @@ export function AppProviders({ services, children }: PropsWithChildren<{ service
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar style="auto" />
-      <ServicesLoader services={services}>
-        <CatsLoader>
-          <SnackbarProvider>{children}</SnackbarProvider>
-        </CatsLoader>
-      </ServicesLoader>
+      <ColorsProvider>
+        <ServicesLoader services={services}>
+          <CatsLoader>
+            <SnackbarProvider>{children}</SnackbarProvider>
+          </CatsLoader>
+        </ServicesLoader>
+      </ColorsProvider>
     </GestureHandlerRootView>
   );
 }

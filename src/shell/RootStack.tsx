@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { useColorScheme } from 'react-native';
 
 import { useLifeStageSync } from '../cats/useLifeStageSync';
 import { useEntitlementSync } from '../premium/useEntitlementSync';
 import { useReminderSync } from '../reminders/useReminderSync';
+import { DARK_COLORS } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { useTimeZoneReload } from './useTimeZoneReload';
 
@@ -35,7 +35,7 @@ function BackgroundSync() {
 
 export function RootStack() {
   const colors = useColors();
-  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const baseTheme = colors === DARK_COLORS ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
     colors: {

@@ -1,8 +1,0 @@
-import { useColorScheme } from 'react-native';
-
-import { DARK_COLORS, LIGHT_COLORS, type Colors } from './tokens';
-
-/** Returns the palette of the system's current colour scheme. */
-export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
-}
