@@ -4,7 +4,7 @@ import type { Product } from '../../services/billing';
 import { useServices } from '../../services/ServicesContext';
 import { loadProducts, type StoreFailure } from '../storeRequests';
 
-export type ProductsState =
+type ProductsState =
   | { status: 'loading' }
   | { status: 'error'; failure: StoreFailure; retry(): void }
   | { status: 'ready'; products: Product[] };
