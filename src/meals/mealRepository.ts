@@ -5,7 +5,7 @@ import type { Meal } from './meal';
 export type LastAmount = Pick<Meal, 'foodId' | 'grams'>;
 
 /** Bounds the scan for recent foods, so that its cost does not grow with the history. */
-const RECENT_MEAL_COUNT = 100;
+const RECENT_MEAL_COUNT = 60;
 
 export function getMeal(reader: Reader, mealId: string): Promise<Meal | null> {
   return reader.getFirst('SELECT * FROM meals WHERE id = ?', [mealId]);

@@ -12,8 +12,10 @@ const CENTER = VIEW_SIZE / 2;
 const STROKE_WIDTH = 10;
 const RADIUS = (VIEW_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-/** The outline that separates the second lap from the first. */
-const LAP_OUTLINE_WIDTH = 3;
+const TIP_OUTLINE_DIAMETER = STROKE_WIDTH + 4;
+const ARC_DASHES = [CIRCUMFERENCE, CIRCUMFERENCE];
+/** With a round cap, a dash this short is a dot. */
+const TIP_DASHES = [0.01, CIRCUMFERENCE];
 /** Keeps a gap between the ends of the second lap, however large the excess is. */
 const MAX_SECOND_LAP_FRACTION = 0.93;
 const ANIMATION_DURATION_MS = 450;
@@ -21,10 +23,15 @@ const ANIMATION_DURATION_MS = 450;
 const RING_GEOMETRY = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none' };
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-type ArcProps = { fraction: number; color: string; width?: number };
+type ArcProps = {
+  fraction: number;
+  color: string;
+  /** Draws only a larger dot at the arc's end, which separates the second lap from the first. */
+  isTipOutline?: boolean;
+};
 
 /** Animates changes of `fraction`. Reanimated skips the animation under reduced motion. */
-function Arc({ fraction, color, width = STROKE_WIDTH }: ArcProps) {
+function Arc({ fraction, color, isTipOutline }: ArcProps) {
   const drawnFraction = useSharedValue(fraction);
   useEffect(() => {
     drawnFraction.set(withTiming(fraction, { duration: ANIMATION_DURATION_MS }));
@@ -38,9 +45,9 @@ function Arc({ fraction, color, width = STROKE_WIDTH }: ArcProps) {
     <AnimatedCircle
       {...RING_GEOMETRY}
       stroke={color}
-      strokeWidth={width}
+      strokeWidth={isTipOutline ? TIP_OUTLINE_DIAMETER : STROKE_WIDTH}
       strokeLinecap="round"
-      strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+      strokeDasharray={isTipOutline ? TIP_DASHES : ARC_DASHES}
       animatedProps={animatedProps}
     />
   );
@@ -64,18 +71,14 @@ export function CalorieRing({ kcalEaten, kcalTarget, color, size }: Props) {
         <Svg width={size} height={size} viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}>
           <Circle {...RING_GEOMETRY} stroke={colors.divider} strokeWidth={STROKE_WIDTH} />
           <Arc fraction={Math.min(lapCount, 1)} color={colors[color]} />
-          <Arc
-            fraction={secondLapFraction}
-            color={colors.background}
-            width={STROKE_WIDTH + LAP_OUTLINE_WIDTH}
-          />
+          <Arc isTipOutline fraction={secondLapFraction} color={colors.background} />
           <Arc fraction={secondLapFraction} color={colors[color]} />
         </Svg>
       </View>
       <AppText isNumeric variant="title">
         {kcalEaten}
       </AppText>
-      <AppText variant="label" color="textMuted" maxFontSizeMultiplier={1.4}>
+      <AppText variant="control" color="textMuted">
         kcal eaten
       </AppText>
     </View>

@@ -15,7 +15,7 @@ import { CalorieRing } from './CalorieRing';
 
 export const RING_SIZE = 136;
 const NARROW_RING_SIZE = 116;
-const LARGE_TEXT_RING_SIZE = 168;
+const LARGE_TEXT_RING_SIZE = 152;
 const NARROW_WINDOW_WIDTH = 360;
 
 type BadgeStyle = { label: string; icon: IconName; foreground: ColorName; background: ColorName };

@@ -8,11 +8,9 @@ import { Touchable } from '../components/Touchable';
 import { useServices } from '../services/ServicesContext';
 import { GUTTER, RADII, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
-import { formatDayLabel } from '../utils/dateFormat';
+import { useIsLargeText } from '../theme/useIsLargeText';
+import { formatDayLabel, formatShortDate } from '../utils/dateFormat';
 import { shiftDays, type LocalDate } from '../utils/localDate';
-
-/** The label shares one row with the two arrows. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 type Props = { date: LocalDate; minimumDate: LocalDate; today: LocalDate; onChange(date: LocalDate): void };
 
@@ -20,6 +18,7 @@ type Props = { date: LocalDate; minimumDate: LocalDate; today: LocalDate; onChan
 export function DateToolbar({ date, minimumDate, today, onChange }: Props) {
   const { DateTimePicker } = useServices();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = formatDayLabel(date, today);
 
@@ -42,10 +41,12 @@ export function DateToolbar({ date, minimumDate, today, onChange }: Props) {
           onPress={() => setIsPickerOpen(!isPickerOpen)}
           style={styles.day}
         >
-          <AppText isStrong isCentered maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.label}>
-            {label}
+          <AppText isStrong isCentered variant={isLargeText ? 'label' : 'body'} style={styles.label}>
+            {isLargeText && date !== today ? formatShortDate(date, today) : label}
           </AppText>
-          <Icon name={isPickerOpen ? 'chevron-up' : 'calendar-outline'} size={18} color="primary" />
+          {!isLargeText && (
+            <Icon name={isPickerOpen ? 'chevron-up' : 'calendar-outline'} size={18} color="primary" />
+          )}
         </Touchable>
         <IconButton
           icon="chevron-forward"
@@ -70,7 +71,7 @@ export function DateToolbar({ date, minimumDate, today, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingBottom: SPACING.md },
+  toolbar: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   controls: { flexDirection: 'row', borderWidth: 1, borderRadius: RADII.button },
   day: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flexShrink: 1 },

@@ -14,6 +14,7 @@ import { useDayLog } from '../meals/useDayLog';
 import { useIsCatEditable } from '../premium/useGates';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { useToday } from '../services/useToday';
+import { useIsLargeText } from '../theme/useIsLargeText';
 import { formatShortDate } from '../utils/dateFormat';
 import type { LocalDate } from '../utils/localDate';
 import { LatestWeightRow } from '../weight/LatestWeightRow';
@@ -40,6 +41,7 @@ function CurrentStatus({ cat }: { cat: Cat }) {
 function DayView({ cat, today }: { cat: Cat; today: LocalDate }) {
   const [date, setDate] = useState(today);
   const isEditable = useIsCatEditable(cat);
+  const isLargeText = useIsLargeText();
   const state = useDayLog(cat.id, date);
   const isToday = date === today;
 
@@ -48,7 +50,7 @@ function DayView({ cat, today }: { cat: Cat; today: LocalDate }) {
   const logMealButton = (
     <Button
       icon="add"
-      label={isToday ? 'Log meal' : `Log meal for ${formatShortDate(date, today)}`}
+      label={isToday || isLargeText ? 'Log meal' : `Log meal for ${formatShortDate(date, today)}`}
       onPress={() => router.navigate({ pathname: '/log-meal', params })}
     />
   );

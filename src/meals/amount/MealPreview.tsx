@@ -7,8 +7,6 @@ import { calculateBalance } from '../calorieBalance';
 import { formatKcal } from '../mealText';
 
 const OTHER_MEALS_OPACITY = 0.4;
-/** The preview is docked above the keyboard, where larger text would cover the field. */
-const MAX_FONT_SCALE = 1.3;
 
 /** The day without the meal that is being entered. */
 export type DayBudget = { otherMealsKcal: number; kcalTarget: number; isToday: boolean };
@@ -24,11 +22,11 @@ export function MealPreview({ kcal, budget }: { kcal: number; budget: DayBudget 
   return (
     <View accessible aria-live="polite" style={styles.preview}>
       <View style={styles.figures}>
-        <AppText isNumeric variant="heading" color={color} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <AppText isNumeric variant="heading" color={color}>
           {formatKcal(kcal)}
         </AppText>
         {balance && (
-          <AppText variant="label" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="control" color="textMuted">
             {`${balance.kcalDifference} ${balance.differenceLabel}${kcal > 0 ? ' after this' : ''}`}
           </AppText>
         )}

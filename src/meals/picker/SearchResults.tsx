@@ -44,7 +44,6 @@ export function SearchResults({ text, mealParams }: { text: string; mealParams: 
         <FlatList
           data={foods}
           renderItem={({ item }) => <FoodRow food={item} mealParams={mealParams} />}
-          ItemSeparatorComponent={Divider}
           ListFooterComponent={foods.length > 0 ? addFoodRow : noMatches}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
