@@ -1,7 +1,7 @@
 import { classifyIntake, type IntakeStatus } from '../calories/intakeStatus';
 import { roundToDigits } from '../utils/decimal';
 
-export type CalorieBalance = {
+type CalorieBalance = {
   status: IntakeStatus;
   /** Rounded, so that it and `kcalDifference` add up to the target on screen. */
   kcalEaten: number;

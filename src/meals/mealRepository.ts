@@ -2,7 +2,7 @@ import type { Reader } from '../database/statements';
 import type { LocalDate } from '../utils/localDate';
 import type { Meal } from './meal';
 
-export type LastAmount = Pick<Meal, 'foodId' | 'grams'>;
+type LastAmount = Pick<Meal, 'foodId' | 'grams'>;
 
 /** Bounds the scan for recent foods, so that its cost does not grow with the history. */
 const RECENT_MEAL_COUNT = 60;

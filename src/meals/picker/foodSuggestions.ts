@@ -3,7 +3,7 @@ import { FOOD_TYPES, type Food } from '../../foods/food';
 import { getFood } from '../../foods/foodRepository';
 import { listLastAmounts } from '../mealRepository';
 
-export type RecentFood = { food: Food; lastGrams: number };
+type RecentFood = { food: Food; lastGrams: number };
 
 const MAX_RECENT_FOOD_COUNT = 12;
 
