@@ -51,7 +51,7 @@ describe('Log meal', () => {
     await pressControl(/House kibble/);
     await pressControl('Save');
 
-    expect(screen.getByText('Yesterday, Jan 9')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Day: Yesterday, Jan 9')).toBeOnTheScreen();
     expect(screen.getByLabelText('100 of 240 kcal eaten')).toBeOnTheScreen();
   });
 

@@ -82,7 +82,7 @@ describe('the date toolbar', () => {
   it('shows a picked day without meals as not logged', async () => {
     await renderToday();
     await pickValue('Day', '2026-12-25');
-    expect(screen.getByText('Fri, Dec 25, 2026')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Day: Fri, Dec 25, 2026')).toBeOnTheScreen();
     expect(screen.getByText('Not logged')).toBeOnTheScreen();
   });
 

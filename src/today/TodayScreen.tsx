@@ -47,10 +47,12 @@ function DayView({ cat, today }: { cat: Cat; today: LocalDate }) {
 
   // Without `date`, the meal takes the current date, also if midnight passes while a food is being chosen.
   const params = isToday ? { catId: cat.id } : { catId: cat.id, date };
+  const logMealLabel = isToday ? 'Log meal' : `Log meal for ${formatShortDate(date, today)}`;
   const logMealButton = (
     <Button
       icon="add"
-      label={isToday || isLargeText ? 'Log meal' : `Log meal for ${formatShortDate(date, today)}`}
+      label={isLargeText ? 'Log meal' : logMealLabel}
+      aria-label={logMealLabel}
       onPress={() => router.navigate({ pathname: '/log-meal', params })}
     />
   );
