@@ -31,7 +31,6 @@ export function BrowserReportPreview({ html, label }: ReportPreviewProps) {
         >
           <iframe
             title={label}
-            sandbox="allow-same-origin"
             srcDoc={html}
             width={viewportWidth}
             height={pageHeight}
