@@ -10,13 +10,13 @@ test('The free report', async ({ app }) => {
   await app.expectText('Your first report is free.');
   await captureScreen(app, 'reports-first');
 
-  await app.press('Custom', 'radio');
+  await app.press('Choose dates');
   await app.pickValue('To', '2026-09-01');
   await app.enterText(NOTE_LABEL, 'She begs at night but is more playful. Should we keep this pace?');
   await app.press('Generate report');
   await captureScreen(app, 'reports-custom-error');
 
-  await app.press('6 months', 'radio');
+  await app.press('6M, past 6 months', 'radio');
   await app.press('Generate report');
   await app.expectText('Pinch to zoom');
   await captureScreen(app, 'report-preview');
@@ -49,9 +49,9 @@ test('Earlier reports, a read-only cat and missing reports', async ({ app }) => 
   await app.setPreferences({ selectedCatId: catIds[1].id });
   await app.press('Reports', 'tab');
   for (const [rangeLabel, date] of [
-    ['1 year', '2026-11-20'],
-    ['3 months', '2027-01-04'],
-    ['1 month', '2027-01-10'],
+    ['1Y, past year', '2026-11-20'],
+    ['3M, past 3 months', '2027-01-04'],
+    ['1M, past month', '2027-01-10'],
   ]) {
     await app.setTime(`${date}T15:00:00`);
     await app.press(rangeLabel, 'radio');

@@ -28,10 +28,10 @@ function Introduction({ catName }: { catName: string }) {
     <View style={styles.introduction}>
       <View style={styles.introductionText}>
         <AppText role="heading" variant="heading">
-          One page for the vet
+          Vet report
         </AppText>
         <AppText variant="label" color="textMuted">
-          {catName}’s weight, body condition, calories and plan, as a PDF.
+          {catName}’s weight, body condition, calories and plan on one page.
         </AppText>
       </View>
       {!isLargeText && <Illustration name="report" width={104} />}
@@ -72,7 +72,7 @@ export function ReportComposer({ cat, firstRecordDate, children }: Props) {
           Check the fields marked above.
         </AppText>
       ) : (
-        <FreeReportStatus isAllowed={isAllowed} />
+        !failureMessage && <FreeReportStatus isAllowed={isAllowed} />
       )}
       <Button
         icon={isAllowed ? 'document-text-outline' : 'lock-closed-outline'}

@@ -2,25 +2,26 @@ import { useEffect } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceChips } from '../components/ChoiceChips';
+import type { DateWindow } from '../charts/timeAxis';
+import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
 import { DateTimeField } from '../components/form/DateTimeField';
 import { Field } from '../components/form/Field';
 import { TextField } from '../components/form/TextField';
-import { toOptions } from '../components/SegmentedControl';
+import { SegmentedControl } from '../components/SegmentedControl';
 import { GUTTER, SPACING } from '../theme/tokens';
 import { MAX_NOTE_LENGTH } from '../utils/formSchemas';
 import { countCharacters } from '../utils/text';
+import { CHART_RANGES, RANGE_NAMES } from '../weight/chart/ranges';
 import { formatPeriod } from './periodText';
 import type { ReportInput } from './reportCommands';
-import {
-  getPresetPeriod,
-  REPORT_RANGE_LABELS,
-  REPORT_RANGES,
-  type PeriodLimits,
-  type ReportFormValues,
-} from './reportForm';
+import { getPresetPeriod, type PeriodLimits, type ReportFormValues } from './reportForm';
 
-const RANGE_OPTIONS = toOptions(REPORT_RANGES, REPORT_RANGE_LABELS);
+const RANGE_OPTIONS = CHART_RANGES.map((range) => ({
+  value: range,
+  label: range,
+  accessibilityLabel: `${range}, ${RANGE_NAMES[range].toLowerCase()}`,
+}));
 
 type Props = { form: UseFormReturn<ReportFormValues, unknown, ReportInput>; limits: PeriodLimits };
 
@@ -42,19 +43,24 @@ export function ReportFields({ form: { control, setValue, trigger }, limits }: P
     void trigger(['from', 'to']);
   }, [trigger, range, from, to]);
 
-  function selectRange(nextRange: ReportFormValues['range']) {
-    // The custom dates start from the preset that was showing.
-    if (presetPeriod) {
-      setValue('from', presetPeriod.from);
-      setValue('to', presetPeriod.to);
-    }
-    onChange(nextRange);
+  function startCustomPeriod(period: DateWindow) {
+    setValue('from', period.from);
+    setValue('to', period.to);
+    onChange('custom');
   }
 
   return (
     <View style={styles.fields}>
-      <Field label="Period" hint={presetPeriod ? formatPeriod(presetPeriod) : undefined}>
-        <ChoiceChips label="Period" options={RANGE_OPTIONS} value={range} onChange={selectRange} />
+      <Field label="Period">
+        <SegmentedControl label="Period" options={RANGE_OPTIONS} value={range} onChange={onChange} />
+        {presetPeriod && (
+          <View style={styles.presetDates}>
+            <AppText variant="label" color="textMuted">
+              {formatPeriod(presetPeriod)}
+            </AppText>
+            <Button variant="text" label="Choose dates" onPress={() => startCustomPeriod(presetPeriod)} />
+          </View>
+        )}
       </Field>
       {range === 'custom' && (
         <>
@@ -76,4 +82,13 @@ export function ReportFields({ form: { control, setValue, trigger }, limits }: P
 
 const styles = StyleSheet.create({
   fields: { gap: SPACING.lg, paddingHorizontal: GUTTER, paddingBottom: SPACING.xl },
+  presetDates: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+    marginBottom: -SPACING.md,
+  },
 });

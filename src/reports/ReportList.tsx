@@ -1,12 +1,14 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Cat } from '../cats/cat';
+import { AppText } from '../components/AppText';
 import { Divider } from '../components/Divider';
 import { IconButton } from '../components/IconButton';
 import { SectionHeader } from '../components/SectionHeader';
 import { SwipeableRow } from '../components/SwipeableRow';
 import { useIsCatEditable } from '../premium/useGates';
 import { useToday } from '../services/useToday';
+import { GUTTER } from '../theme/tokens';
 import { formatShortDate } from '../utils/dateFormat';
 import { openReport } from './openReport';
 import { formatPeriod } from './periodText';
@@ -20,13 +22,17 @@ export function ReportList({ cat, reports }: { cat: Cat; reports: readonly Repor
   return (
     <>
       <SectionHeader title="Earlier reports" />
+      {reports.length === 0 && (
+        <AppText color="textMuted" style={styles.emptyText}>
+          None yet. Each report is kept here to open or share again.
+        </AppText>
+      )}
       {reports.map((report, index) => {
         const period = formatPeriod({ from: report.fromDate, to: report.toDate });
         return (
           <View key={report.id}>
             {index > 0 && <Divider />}
             <SwipeableRow
-              icon="document-text-outline"
               title={period}
               subtitle={`Made ${report.createdDate === today ? 'today' : formatShortDate(report.createdDate, today)}`}
               onPress={() => openReport(report.id)}
@@ -47,3 +53,5 @@ export function ReportList({ cat, reports }: { cat: Cat; reports: readonly Repor
     </>
   );
 }
+
+const styles = StyleSheet.create({ emptyText: { paddingHorizontal: GUTTER } });

@@ -51,7 +51,7 @@ describe('generating', () => {
 
   test('a preset follows the date past midnight', async () => {
     const app = await renderApp({ url: '/reports' });
-    await chooseOption('1 month');
+    await chooseOption('1M, past month');
     await resumeApp(app, '2027-01-11T08:00:00');
 
     await pressControl('Generate report');
@@ -62,14 +62,14 @@ describe('generating', () => {
   test('All time starts at the first record of any kind', async () => {
     await renderApp({ url: '/reports', cats: [{ scores: [{ daysAgo: 400, score: 5 }] }] });
 
-    await chooseOption('All time');
+    await chooseOption('All, all time');
 
     expect(screen.getByText('Dec 6, 2025 – Jan 10, 2027')).toBeOnTheScreen();
   });
 
   test('custom dates and the note reach the page', async () => {
     await renderApp({ url: '/reports' });
-    await chooseOption('Custom');
+    await pressControl('Choose dates');
     await pickValue('From', '2026-11-01');
     await pickValue('To', '2026-11-30');
     await enterText(NOTE_LABEL, 'Begs at night');
@@ -81,7 +81,7 @@ describe('generating', () => {
 
   test('an inverted period is rejected at the field', async () => {
     const app = await renderApp({ url: '/reports' });
-    await chooseOption('Custom');
+    await pressControl('Choose dates');
     await pickValue('To', '2026-10-01');
 
     await pressControl('Generate report');
@@ -92,10 +92,10 @@ describe('generating', () => {
 
   test.each([
     ['moving the start', () => pickValue('From', '2026-09-01')],
-    ['choosing a preset', () => chooseOption('1 year')],
+    ['choosing a preset', () => chooseOption('1Y, past year')],
   ])('%s clears the error of an inverted period', async (_action, correctPeriod) => {
     await renderApp({ url: '/reports' });
-    await chooseOption('Custom');
+    await pressControl('Choose dates');
     await pickValue('To', '2026-10-01');
     await pressControl('Generate report');
 

@@ -33,22 +33,24 @@ export function ReportsScreen() {
       renderFrame={(content) => <ScreenBody>{content}</ScreenBody>}
     >
       {({ reports, firstRecordDate }) => {
-        const list = reports.length > 0 ? <ReportList cat={cat} reports={reports} /> : null;
+        const list = <ReportList cat={cat} reports={reports} />;
         if (isEditable) {
           return (
             <ReportComposer key={cat.id} cat={cat} firstRecordDate={firstRecordDate}>
-              {list && <Divider />}
+              <Divider />
               {list}
             </ReportComposer>
           );
         }
         return (
           <ScreenBody>
-            {list ?? (
+            {reports.length > 0 ? (
+              list
+            ) : (
               <EmptyState
                 illustration="report"
                 title="No reports"
-                message={`New reports can’t be made while ${cat.name} is read-only.`}
+                message={`While ${cat.name} is read-only, new reports can’t be made.`}
               />
             )}
           </ScreenBody>

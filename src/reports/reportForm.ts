@@ -7,17 +7,7 @@ import type { LocalDate } from '../utils/localDate';
 import { CHART_RANGES, getRangeWindow, type ChartRange } from '../weight/chart/ranges';
 import type { ReportInput } from './reportCommands';
 
-export const REPORT_RANGES = [...CHART_RANGES, 'custom'] as const;
 export const DEFAULT_RANGE = '3M';
-
-export const REPORT_RANGE_LABELS = {
-  '1M': '1 month',
-  '3M': '3 months',
-  '6M': '6 months',
-  '1Y': '1 year',
-  All: 'All time',
-  custom: 'Custom',
-};
 
 export type PeriodLimits = { birthDate: LocalDate; firstRecordDate: LocalDate; today: LocalDate };
 

@@ -8,8 +8,7 @@ import { getUserMessage } from '../utils/errors';
 import { openReport } from './openReport';
 import { generateReport, type ReportInput } from './reportCommands';
 
-const FAILURE_MESSAGE =
-  'The report could not be made. Check that the phone has free storage, then try again.';
+const FAILURE_MESSAGE = 'The report could not be made. Check your free storage and try again.';
 
 /** `requestReport` passes the paywall if needed, generates one report, calls `onGenerated` and opens the preview. */
 export function useGenerateReport(cat: Cat, onGenerated: () => void) {

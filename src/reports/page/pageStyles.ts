@@ -70,7 +70,8 @@ h2 { font-size: 14px; line-height: 18px; color: ${COLORS.primary}; }
 .headline { display: flex; align-items: baseline; gap: 8px; }
 .headline .figure { flex: none; }
 
-.page > .weight { flex: 1 1 auto; min-height: 0; border-top: 2px solid ${COLORS.primary}; }
+.page > .charted { flex: 1 1 auto; min-height: 0; }
+.weight { border-top: 2px solid ${COLORS.primary}; }
 .figures { display: flex; }
 .figures > * { flex: 1; padding-left: 14px; border-left: 1px solid ${COLORS.divider}; }
 .figures > :first-child { padding-left: 0; border-left: 0; }
@@ -78,9 +79,9 @@ h2 { font-size: 14px; line-height: 18px; color: ${COLORS.primary}; }
 .figure.unknown { font-size: 14px; color: ${COLORS.textMuted}; }
 .figure small { font-size: 13px; line-height: 1; font-weight: 400; color: ${COLORS.textMuted}; }
 .caution { padding: 6px 10px; border: 1.5px solid ${COLORS.warning}; border-radius: 6px; color: ${COLORS.warning}; background: ${COLORS.warningTint}; }
-.weight > .chart { position: relative; flex: 1 1 0; min-height: 0; }
+.charted > .chart { position: relative; flex: 1 1 0; min-height: 0; }
 .chart > svg { position: absolute; width: 100%; height: 100%; }
-.empty { display: flex; align-items: center; justify-content: center; border: 1px dashed ${COLORS.outline}; border-radius: 6px; color: ${COLORS.textMuted}; }
+.empty { height: 140px; display: flex; align-items: center; justify-content: center; border: 1px dashed ${COLORS.outline}; border-radius: 6px; color: ${COLORS.textMuted}; }
 .legend, .legend > * { display: flex; align-items: center; gap: 4px; }
 .legend { gap: 12px; }
 
@@ -93,6 +94,6 @@ td.number { padding-left: 8px; text-align: right; white-space: nowrap; font-vari
 .scores { display: flex; gap: 4px; }
 .scores > * { flex: 0 1 25%; }
 .note p { white-space: pre-wrap; }
-footer { padding-top: 6px; border-top: 1px solid ${COLORS.divider}; }
+footer { margin-top: auto; padding-top: 6px; border-top: 1px solid ${COLORS.divider}; }
 </style>`;
 }

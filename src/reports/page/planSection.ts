@@ -7,8 +7,9 @@ import type { ReportData } from '../reportData';
 import { markup, type Markup } from './markup';
 import { formatClinicalWeight } from './weightFigures';
 
-function describeGoal({ goal, targetWeightKg }: Cat, unit: WeightUnit): string {
-  const text = `${GOAL_LABELS[goal]} weight`;
+function describeGoal({ goal, lifeStage, targetWeightKg }: Cat, unit: WeightUnit): string {
+  const text =
+    goal === 'maintain' && lifeStage === 'kitten' ? 'Normal growth' : `${GOAL_LABELS[goal]} weight`;
   return targetWeightKg === null ? text : `${text}, target ${formatClinicalWeight(targetWeightKg, unit)}`;
 }
 

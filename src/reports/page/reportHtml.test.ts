@@ -164,6 +164,10 @@ describe('foods', () => {
 });
 
 describe('plan', () => {
+  test('a kitten’s Maintain goal reads as growth', async () => {
+    expect(await buildText({ seed: { birthDate: '2026-07-01' } })).toContain('Normal growth');
+  });
+
   test('shows the calculation at the target weight for a loss', async () => {
     expect(await buildText({ seed: { goal: 'lose', targetWeightKg: 3.5 } })).toContain(
       '145 kcal a day Lose weight, target 3.5 kg RER at the target weight of 3.5 kg 179 kcal Factor for gradual weight loss × 0.8',

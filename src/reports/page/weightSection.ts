@@ -59,7 +59,7 @@ export function renderWeightSection(
     ? markup`<div class="chart">${renderWeightChart(geometry)}</div>`
     : markup`<p class="chart empty">${describeMissingChart(data, periodReadings.length, unit)}</p>`;
 
-  return markup`<section class="weight">
+  return markup`<section class="weight${geometry && ' charted'}">
     <div class="spread">
       <h2>Weight <span class="fine">${geometry && `· weighed at home on ${formatCount(periodReadings.length, 'day')}`}</span></h2>
       ${geometry && renderWeightLegend(geometry, unit)}
