@@ -158,6 +158,16 @@ describe('generating', () => {
     expect(screen).toHavePathname('/paywall');
     expect(app.pdfPrinter.renderPdf).toHaveBeenCalledTimes(1);
   });
+
+  test('a purchase on that paywall continues with the requested report', async () => {
+    await renderWithReport();
+    await enterText(NOTE_LABEL, 'Begs at night');
+    await pressControl('Generate report');
+
+    await pressControl('Continue');
+
+    expect(getPreview()).toHaveTextContent(/Begs at night/);
+  });
 });
 
 describe('an earlier report', () => {
