@@ -23,7 +23,7 @@ export const PAPERS = {
   A4: { regionCode: 'DE', width: 595, height: 842 },
 };
 
-export type ReportCase = {
+type ReportCase = {
   seedData(context: TestContext): Promise<unknown>;
   /** The start of the period; 3 months by default. */
   daysAgo?: number;

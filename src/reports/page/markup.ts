@@ -2,7 +2,7 @@
 export type Markup = { readonly html: string };
 
 /** Strings are escaped; `null` and `false` insert nothing. */
-export type Content = Markup | string | number | null | false | readonly Content[];
+type Content = Markup | string | number | null | false | readonly Content[];
 
 function escapeText(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);

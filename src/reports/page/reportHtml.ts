@@ -25,7 +25,7 @@ const MAX_LARGE_NAME_WIDTH_EM = 14;
 const FIXED_CONTENT_HEIGHT = 672;
 const NOTE_HEADING_HEIGHT = 51;
 
-export type PageOptions = {
+type PageOptions = {
   note: string | null;
   unit: WeightUnit;
   paperSize: PaperSize;

@@ -5,7 +5,7 @@ import { getChartStyles } from '../../weight/chart/chartStyles';
 import { markup, type Markup } from './markup';
 
 /** Presentation attributes under the camel-case names that react-native-svg uses. */
-export type Attributes = Record<string, string | number>;
+type Attributes = Record<string, string | number>;
 
 export const CHART_STYLES = getChartStyles({ ...LIGHT_COLORS, background: LIGHT_COLORS.surface });
 /** Gives labels of 10.5 px. */
