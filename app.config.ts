@@ -30,6 +30,7 @@ const releaseConfig: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: '1',

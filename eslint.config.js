@@ -42,6 +42,14 @@ module.exports = defineConfig([
           ],
         },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$|^Notice$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: 'A string outside a text component is an error on a phone.',
+        },
+      ],
       'no-restricted-properties': [
         'error',
         ...['toSorted', 'groupBy', 'fromAsync'].map((property) => ({

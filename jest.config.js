@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@expo',
   'standard-navigation',
   'd3-',
-  'internmap',
 ];
 
 /** Tests in `.test.tsx` render components, so they run once under each platform preset. */

@@ -59,7 +59,8 @@ export async function insertSampleMeals(
   const now = clock.now();
   const today = toLocalDate(now);
   const kcalByDate = new Map(targets.map(({ date, kcalTarget }) => [date, kcalTarget]));
-  let kcalTarget = targets[0]?.kcalTarget ?? 0;
+  const firstDate = shiftDays(today, -dayCount);
+  let kcalTarget = (targets.findLast(({ date }) => date <= firstDate) ?? targets[0])?.kcalTarget ?? 0;
   const meals = [];
 
   for (let daysAgo = dayCount - 1; daysAgo >= 0; daysAgo -= 1) {

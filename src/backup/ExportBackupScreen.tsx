@@ -63,7 +63,7 @@ export function ExportBackupScreen() {
       <EmptyState
         illustration="backup"
         title="Everything in one file"
-        message="Keep it somewhere safe, or restore it on a new phone."
+        message="Keep it safe, or take it to a new phone."
       />
       <ListRow
         icon="checkmark-circle-outline"

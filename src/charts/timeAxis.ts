@@ -5,7 +5,7 @@ import { createLinearScale, listMultiples, type Interval } from './plot';
 
 /** Both dates are inclusive. */
 export type DateWindow = { from: LocalDate; to: LocalDate };
-export type TimeScale = (date: LocalDate) => number;
+type TimeScale = (date: LocalDate) => number;
 type TickInterval = { unit: 'day' | 'month'; step: number };
 
 const MAX_INTERVAL_COUNT = 7;

@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -17,6 +18,7 @@ type Props = ListRowProps & {
 /** A row that reveals Delete on a swipe. Screen readers get it as a custom action. */
 export function SwipeableRow({ deleteLabel, onDelete, ...rowProps }: Props) {
   const colors = useColors();
+  const isOpenRef = useRef(false);
   if (!onDelete) return <ListRow {...rowProps} />;
 
   const renderDeleteButton = (_progress: unknown, _translation: unknown, swipeable: SwipeableMethods) => (
@@ -36,10 +38,17 @@ export function SwipeableRow({ deleteLabel, onDelete, ...rowProps }: Props) {
   );
 
   return (
-    <ReanimatedSwipeable overshootRight={false} renderRightActions={renderDeleteButton}>
+    <ReanimatedSwipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (isOpenRef.current = true)}
+      onSwipeableClose={() => (isOpenRef.current = false)}
+      renderRightActions={renderDeleteButton}
+    >
       <View style={{ backgroundColor: colors.background }}>
         <ListRow
           {...rowProps}
+          // A tap on an open row only closes it.
+          onPress={() => !isOpenRef.current && rowProps.onPress?.()}
           accessibilityActions={[{ name: 'delete', label: deleteLabel }]}
           onAccessibilityAction={onDelete}
         />

@@ -46,18 +46,17 @@ export function PremiumSettings() {
     <>
       <SectionHeader title="Premium" />
       <ListRow
-        icon={entitlement.premium ? 'checkmark-circle' : 'paw-outline'}
+        icon={entitlement.premium ? 'checkmark-circle' : 'ribbon-outline'}
         {...describeStatus(entitlement, isFreeReportUsed)}
       />
       <Divider />
       {!entitlement.premium && (
         <>
-          {' '}
           <ListRow
             hasChevron
             icon="sparkles-outline"
             title={upgradeAction.label}
-            subtitle="More cats, scanning, photos and reports."
+            subtitle="More cats, scanning, photos and reports"
             onPress={upgradeAction.onPress}
           />
           <Divider />
@@ -67,12 +66,11 @@ export function PremiumSettings() {
         icon="refresh-outline"
         title="Restore purchase"
         aria-label="Restore purchase"
-        subtitle={runningAction ? 'Asking the store…' : 'After a reinstall or on a new phone.'}
+        subtitle={runningAction ? 'Asking the store…' : 'After a reinstall or on a new phone'}
         value={runningAction && <ActivityIndicator aria-label="Restoring" color={colors.primary} />}
         onPress={startRestore}
       />
       {outcome && !isOutcomeStale && <StoreNotice isInset outcome={outcome} />}
-      <Divider />
     </>
   );
 }

@@ -7,7 +7,7 @@ import type { DataContext } from '../services/dataContext';
 import type { Services } from '../services/services';
 import { toLocalDate } from '../utils/localDate';
 
-export type StorageServices = Pick<
+type StorageServices = Pick<
   Services,
   'openConnection' | 'keyValueStorage' | 'clock' | 'createId' | 'files' | 'locale'
 >;

@@ -1,6 +1,6 @@
 export type Unsubscribe = () => void;
 
-export type Emitter<Event> = {
+type Emitter<Event> = {
   subscribe(listener: (event: Event) => void): Unsubscribe;
   emit(event: Event): void;
 };

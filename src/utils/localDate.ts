@@ -27,7 +27,7 @@ export function toDayIndex(date: LocalDate): number {
   return Date.parse(date) / MS_PER_DAY;
 }
 
-export function fromDayIndex(dayIndex: number): LocalDate {
+function fromDayIndex(dayIndex: number): LocalDate {
   return new Date(dayIndex * MS_PER_DAY).toISOString().slice(0, 10);
 }
 

@@ -7,7 +7,7 @@ import type { Reading } from './reading';
 
 const LARGE_CHANGE_PERCENT = 10;
 
-export function isLargeChange(previousKg: number, weightKg: number): boolean {
+function isLargeChange(previousKg: number, weightKg: number): boolean {
   const previousGrams = toGrams(previousKg);
   return 100 * Math.abs(toGrams(weightKg) - previousGrams) > LARGE_CHANGE_PERCENT * previousGrams;
 }

@@ -2,7 +2,7 @@ import { Database } from 'node-sqlite3-wasm';
 
 import type { SqlConnection, SqlValue } from '../../src/database/connection';
 
-export type TestConnection = SqlConnection & {
+type TestConnection = SqlConnection & {
   /** Called before each statement; throw from it to inject a failure. */
   onStatement: (sql: string, params: SqlValue[]) => void;
   close(): void;

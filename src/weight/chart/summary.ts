@@ -9,7 +9,7 @@ const STEADY_PERCENT = 0.1;
 const STEADY_NOISE_PERCENT = 0.3;
 const MAX_ARRIVAL_DAYS = 730;
 
-export type RangeChange = { differenceKg: number; sinceDate: LocalDate };
+type RangeChange = { differenceKg: number; sinceDate: LocalDate };
 export type Pace =
   { kind: 'tooEarly' | 'stale' | 'unclear' | 'steady' } | { kind: 'changing'; weeklyPercent: number };
 export type Arrival =

@@ -21,7 +21,7 @@ const MAINTAIN_TOLERANCE_RATIO = 0.02;
 /** The change is named after its range only if the weigh-ins cover this share of the range. */
 const MIN_COVERED_SHARE = 0.75;
 
-export type SummaryInput = {
+type SummaryInput = {
   readings: readonly Reading[];
   trend: Trend;
   range: ChartRange;

@@ -2,7 +2,7 @@ import { area, curveMonotoneX, line } from 'd3-shape';
 
 import { buildSegmentsPath, type Point } from '../../charts/plot';
 
-export type TrendVertex = Point & { lowerY: number; upperY: number };
+type TrendVertex = Point & { lowerY: number; upperY: number };
 
 // A monotone curve never overshoots its points, so it stays inside the plot and invents no peak.
 const buildLinePath = line<TrendVertex>()

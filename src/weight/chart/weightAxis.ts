@@ -23,7 +23,7 @@ type WeightAxisInput = {
   fontSize: number;
 };
 
-export type WeightAxis = {
+type WeightAxis = {
   /** Maps kilograms to y. */
   scale: Scale;
   ticks: ValueTick[];

@@ -3,7 +3,7 @@ import type { WeightEntry } from '../weightEntry';
 /** `changeKg` is the difference from the previous entry, and null for the first. */
 export type EntryRow = { key: string; entry: WeightEntry; changeKg: number | null };
 /** `key` is the month, as `YYYY-MM`. */
-export type MonthSection = { key: string; data: EntryRow[] };
+type MonthSection = { key: string; data: EntryRow[] };
 
 /** Groups `entries`, which are newest first, into the sections of a `SectionList`. */
 export function groupByMonth(entries: readonly WeightEntry[]): MonthSection[] {
