@@ -21,6 +21,7 @@ function createProject(displayName, platform, testMatch) {
     // Metro bundles this library's source, whose gesture callbacks Babel turns into worklets.
     moduleNameMapper: {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/(ReanimatedSwipeable)$':
         'react-native-gesture-handler/src/components/$1',
     },
