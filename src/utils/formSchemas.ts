@@ -16,11 +16,14 @@ export const noteSchema = z
   )
   .transform((note) => note || null);
 
-/** The date of an entry: from the cat's birth until `today`. */
-export function createEntryDateSchema(birthDate: LocalDate, today: LocalDate) {
+/**
+ * The date of an entry: from the cat's birth until `today`.
+ * An edited entry may keep `storedDate` even if a time zone change has made that date tomorrow.
+ */
+export function createEntryDateSchema(birthDate: LocalDate, today: LocalDate, storedDate?: LocalDate) {
   return z
     .string()
-    .refine((date) => date <= today, 'Choose today or an earlier date.')
+    .refine((date) => date <= today || date === storedDate, 'Choose today or an earlier date.')
     .refine(
       (date) => date >= birthDate,
       `Choose a date from the birth date, ${formatFullDate(birthDate)}, on.`,

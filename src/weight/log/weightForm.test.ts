@@ -84,3 +84,8 @@ test.each([
 test('a note over 500 characters is rejected', () => {
   expect(parseForm({ weight: '4', note: 'x'.repeat(501) }).errors).toHaveProperty('note');
 });
+
+test('an entry keeps a stored date that a time zone change has made tomorrow', () => {
+  const entry = { date: '2027-01-11', weightKg: 4, note: null };
+  expect(parseForm({ note: 'Before the flight' }, { entry }).date).toBe('2027-01-11');
+});

@@ -84,10 +84,8 @@ export function createWeightFormSchema(
   options: WeightFormOptions,
 ): z.ZodType<WeightInput, z.ZodTypeDef, WeightFormValues> {
   const { birthDate, today, entry } = options;
-  // An entry keeps its date even if a time zone change has made that date tomorrow.
-  const latestDate = entry && entry.date > today ? entry.date : today;
   return createMeasurementSchema(options).and(
-    z.object({ date: createEntryDateSchema(birthDate, latestDate), note: noteSchema }),
+    z.object({ date: createEntryDateSchema(birthDate, today, entry?.date), note: noteSchema }),
   );
 }
 
