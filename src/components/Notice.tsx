@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, RADII, SPACING, type ColorName } from '../theme/tokens';
@@ -7,6 +7,7 @@ import { useIsLargeText } from '../theme/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 type Tone = 'info' | 'neutral' | 'warning' | 'danger';
 
@@ -23,6 +24,7 @@ type Props = {
   tone?: Tone;
   icon?: IconName;
   title?: string;
+  /** Text only: a `danger` notice reads it aloud. */
   children?: ReactNode;
   actions?: readonly Action[];
   /** Adds the page gutters, for use between full-width rows. */
@@ -34,6 +36,8 @@ export function Notice({ tone = 'info', icon, title, children, actions = [], isI
   const isLargeText = useIsLargeText();
   const { foreground, background, icon: toneIcon } = TONE_STYLES[tone];
   const iconName = icon ?? toneIcon;
+  const message = Children.toArray(children).join('');
+  useAnnouncement(tone === 'danger' ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

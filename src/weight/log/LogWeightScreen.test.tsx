@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import {
   chooseOption,
@@ -92,6 +93,22 @@ test('a failed write says so and keeps the form', async () => {
   await pressControl('Save');
   expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByLabelText(WEIGHT_LABEL)).toHaveDisplayValue('4.1');
+});
+
+test('a field error is announced to the screen reader', async () => {
+  await openLogWeight();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await pressControl('Save');
+  expect(announce.mock.calls).toEqual([['Enter a weight from 0.2 to 15 kg.']]);
+});
+
+test('a failed write is announced to the screen reader', async () => {
+  const app = await openLogWeight();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  failStatements(app, /INSERT INTO dailyTargets/);
+  await enterText(WEIGHT_LABEL, '4.1');
+  await pressControl('Save');
+  expect(announce.mock.calls).toEqual([[expect.stringContaining('could not be saved')]]);
 });
 
 test('a double tap saves once', async () => {

@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ChoiceField } from '../../components/form/ChoiceField';
@@ -69,9 +70,11 @@ export function MeasurementFields({ control, unit, catName, previousKg, weightKg
             hint={`Only ${catName}’s weight is saved, never yours.`}
           />
           {weightKg !== undefined && (
-            <AppText isCentered isNumeric variant="title" aria-live="polite">
-              {toWeightText(weightKg, unit)} {unit}
-            </AppText>
+            <View accessible aria-live="polite">
+              <AppText isCentered isNumeric variant="title">
+                {toWeightText(weightKg, unit)} {unit}
+              </AppText>
+            </View>
           )}
         </>
       )}
