@@ -90,6 +90,21 @@ describe('detectWeightDrift', () => {
     expect(detectWeightDrift(createReadings(weightsKg))).toBeNull();
   });
 
+  it.each([
+    ['gain', 184, [4, 4.3, 4.7, 5.1, 5.6]],
+    ['gain', 365, [4, 4, 4.6]],
+    ['loss', 91, [5, 5, 5, 5, 4.25]],
+  ])('reports a %s in readings %i days apart', (direction, intervalDays, weightsKg) => {
+    expect(detectWeightDrift(createReadings(weightsKg, intervalDays))?.direction).toBe(direction);
+  });
+
+  it.each([
+    ['quarterly readings within the noise', [4, 4.1, 3.9, 4, 4.1], 91],
+    ['a gain between readings two years apart', [4, 4.3, 4.6], 730],
+  ])('ignores %s', (_, weightsKg, intervalDays) => {
+    expect(detectWeightDrift(createReadings(weightsKg, intervalDays))).toBeNull();
+  });
+
   it('reports the fall that follows a larger rise', () => {
     expect(
       detectWeightDrift(createReadings([...createRamp(4, 1.012, 14), ...createRamp(4.7, 0.992, 11)]))

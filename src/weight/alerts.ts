@@ -1,7 +1,8 @@
+import { clampValue } from '../charts/plot';
 import { countDaysBetween, shiftDays, toDayIndex, type LocalDate } from '../utils/localDate';
 import { toGrams } from '../utils/units';
 import type { Reading } from './reading';
-import { estimateTrend, type Trend, type TrendPoint } from './trend';
+import { estimateTrend, MAX_GAP_DAYS, type Trend, type TrendPoint } from './trend';
 
 export type RapidLoss = {
   /** Positive. */
@@ -25,12 +26,14 @@ const SUDDEN_DROP_PERCENT = 10;
 /** The trend lags the onset of a loss, so half the limit confirms it. */
 const CONFIRMING_WEEKLY_LOSS_PERCENT = MAX_WEEKLY_LOSS_PERCENT / 2;
 const DRIFT_WINDOW_DAYS = 183;
+/** Covers a yearly check-up that is a month late. */
+const MAX_DRIFT_WINDOW_DAYS = 396;
 const DRIFT_PERCENT = 4;
 const MIN_DRIFT_READING_COUNT = 3;
 const MIN_DRIFT_DAYS = 28;
 /** The check repeats at every weigh-in, so bands that merely do not overlap would flag too many stable cats. */
 const MIN_BAND_SEPARATION_RATIO = 1.013;
-/** Each of the last two readings must show this much of the drift, so that no single reading raises it. */
+/** Each of the last two readings must show this much of the drift, unless a gap separates them. */
 const CORROBORATING_PERCENT = 3;
 
 /** Detects a loss of more than 2% a week. `trend` is that of `readings`; it is estimated if omitted. */
@@ -48,10 +51,11 @@ export function detectRapidLoss(readings: readonly Reading[], trend?: Trend): Ra
 /** Detects a trend that moved 4% within six months. `trend` is that of `readings`; it is estimated if omitted. */
 export function detectWeightDrift(readings: readonly Reading[], trend?: Trend): WeightDrift | null {
   if (readings.length < MIN_DRIFT_READING_COUNT) return null;
+  // The window of a rarely weighed cat extends to its previous reading.
   const recentPoints = getWindow(
     (trend ?? estimateTrend(readings)).points,
     readings.length - 1,
-    DRIFT_WINDOW_DAYS + 1,
+    clampValue(countLastIntervalDays(readings), [DRIFT_WINDOW_DAYS, MAX_DRIFT_WINDOW_DAYS]) + 1,
   );
   const latest = recentPoints[recentPoints.length - 1]!;
   const lowest = recentPoints.reduce((best, point) => (point.trendKg <= best.trendKg ? point : best));
@@ -62,6 +66,10 @@ export function detectWeightDrift(readings: readonly Reading[], trend?: Trend): 
   return start ? describeDrift(start, latest) : null;
 }
 
+function countLastIntervalDays(readings: readonly Reading[]): number {
+  return countDaysBetween(readings.at(-2)!.date, readings.at(-1)!.date);
+}
+
 function calculateChangePercent(startWeight: number, endWeight: number): number {
   return (100 * (endWeight - startWeight)) / startWeight;
 }
@@ -69,13 +77,14 @@ function calculateChangePercent(startWeight: number, endWeight: number): number 
 function isDrift(start: TrendPoint, end: TrendPoint, readings: readonly Reading[]): boolean {
   const changePercent = calculateChangePercent(start.trendKg, end.trendKg);
   const bandSeparationRatio = Math.max(end.lowerKg / start.upperKg, start.lowerKg / end.upperKg);
+  const corroboratingCount = countLastIntervalDays(readings) > MAX_GAP_DAYS ? 1 : 2;
   const isCorroborating = ({ weightKg }: Reading) =>
     Math.sign(changePercent) * calculateChangePercent(start.trendKg, weightKg) >= CORROBORATING_PERCENT;
   return (
     Math.abs(changePercent) >= DRIFT_PERCENT &&
     countDaysBetween(start.date, end.date) >= MIN_DRIFT_DAYS &&
     bandSeparationRatio >= MIN_BAND_SEPARATION_RATIO &&
-    readings.slice(-2).every(isCorroborating)
+    readings.slice(-corroboratingCount).every(isCorroborating)
   );
 }
 

@@ -60,10 +60,12 @@ describe('points', () => {
     expect(trendWeights[6]).toBeCloseTo(5, 1);
   });
 
-  it('follows yearly readings', () => {
-    const weightsKg = [4, 4.5, 5.2, 5.6, 5, 4.6];
-
-    getTrendWeights(createReadings(weightsKg, 365)).forEach((trendKg, index) => {
+  it.each([
+    ['yearly readings', [4, 4.5, 5.2, 5.6, 5, 4.6], 365],
+    ['yearly readings from a kitten', [1.1, 4.1, 4.4, 4.5, 4.7], 365],
+    ['a drop at the last quarterly reading', [...repeatWeight(5, 7), 4.5], 91],
+  ])('follows %s', (_, weightsKg, intervalDays) => {
+    getTrendWeights(createReadings(weightsKg, intervalDays)).forEach((trendKg, index) => {
       expect(Math.abs(trendKg - weightsKg[index])).toBeLessThan(0.1);
     });
   });

@@ -78,17 +78,36 @@ function createSeries(readings: readonly Reading[]): Series {
   };
 }
 
+/** Undoes the downweighting of each reading with a gap or an end on both sides, since no neighbour can contradict it. */
+function restoreIsolatedVariances(
+  { intervalDays, noiseVariances }: Series,
+  variances: Float64Array,
+): Float64Array {
+  const lastIndex = variances.length - 1;
+  const restoredVariances = variances.slice();
+  let hasGapBefore = true;
+  for (let index = 0; index <= lastIndex; index += 1) {
+    const hasGapAfter = index === lastIndex || intervalDays[index]! > MAX_GAP_DAYS;
+    if (hasGapBefore && hasGapAfter) restoredVariances[index] = noiseVariances[index]!;
+    hasGapBefore = hasGapAfter;
+  }
+  return restoredVariances;
+}
+
 /** A pilot fit with uniform smoothness locates the outliers and the bends for the final fit. */
 function fitSeries(series: Series): Fit {
   if (series.logWeights.length < MIN_ROBUST_READING_COUNT)
     return runSmoother(series, selectProcessVariance(series));
 
-  const pilotSeries = { ...series, noiseVariances: downweightSpikes(series, series.noiseVariances) };
+  const pilotSeries = {
+    ...series,
+    noiseVariances: restoreIsolatedVariances(series, downweightSpikes(series, series.noiseVariances)),
+  };
   const processVariance = selectProcessVariance(pilotSeries);
   const pilotFit = runSmoother(pilotSeries, processVariance);
   const finalSeries = {
     ...series,
-    noiseVariances: downweightOutliers(pilotFit, series.noiseVariances),
+    noiseVariances: restoreIsolatedVariances(series, downweightOutliers(pilotFit, series.noiseVariances)),
     flexibilities: adaptFlexibilities(series, pilotFit),
   };
   return runSmoother(finalSeries, processVariance);
