@@ -13,15 +13,15 @@ function listValidCodes(payload, symbology?) {
 }
 
 describe('normalizeBarcode', () => {
-  it('keeps an EAN-13 code', () => {
+  test('keeps an EAN-13 code', () => {
     expect(normalizeBarcode('4006381333931')).toBe('4006381333931');
   });
 
-  it('keeps an EAN-8 code', () => {
+  test('keeps an EAN-8 code', () => {
     expect(normalizeBarcode('96385074')).toBe('96385074');
   });
 
-  it.each([
+  test.each([
     ['036000291452', undefined],
     ['036000291452', 'upc_a'],
     ['036000291452', 'ean13'],
@@ -30,7 +30,7 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode(code, symbology)).toBe('0036000291452');
   });
 
-  it.each([
+  test.each([
     ['04252614', '0042100005264'],
     ['01234531', '0012300000451'],
     ['01234543', '0012340000053'],
@@ -39,31 +39,34 @@ describe('normalizeBarcode', () => {
     expect(normalizeBarcode(code, 'upc_e')).toBe(expected);
   });
 
-  it.each(['ean8', undefined])('keeps a code valid as EAN-8 and UPC-E when symbology is %s', (symbology) => {
-    expect(normalizeBarcode('01234565', symbology)).toBe('01234565');
-  });
+  test.each(['ean8', undefined])(
+    'keeps a code valid as EAN-8 and UPC-E when symbology is %s',
+    (symbology) => {
+      expect(normalizeBarcode('01234565', symbology)).toBe('01234565');
+    },
+  );
 
-  it('expands a code without symbology that is only valid as UPC-E', () => {
+  test('expands a code without symbology that is only valid as UPC-E', () => {
     expect(normalizeBarcode('04252614')).toBe('0042100005264');
   });
 
-  it('rejects a code that is invalid in the reported symbology', () => {
+  test('rejects a code that is invalid in the reported symbology', () => {
     expect(normalizeBarcode('04252614', 'ean8')).toBeNull();
     expect(normalizeBarcode('96385074', 'upc_e')).toBeNull();
   });
 
-  it('ignores spaces and hyphens', () => {
+  test('ignores spaces and hyphens', () => {
     expect(normalizeBarcode(' 0 36000-29145 2 ')).toBe('0036000291452');
   });
 
-  it.each(['', '425261', '036000291453', '00036000291452', '03600029145x', 'https://example.com'])(
+  test.each(['', '425261', '036000291453', '00036000291452', '03600029145x', 'https://example.com'])(
     'rejects %j',
     (code) => {
       expect(normalizeBarcode(code)).toBeNull();
     },
   );
 
-  it.each([7, 11, 12])('accepts exactly one check digit after %i digits', (length) => {
+  test.each([7, 11, 12])('accepts exactly one check digit after %i digits', (length) => {
     fc.assert(
       fc.property(generateDigits(length), (payload) => {
         expect(listValidCodes(payload, 'ean8')).toHaveLength(1);
@@ -71,7 +74,7 @@ describe('normalizeBarcode', () => {
     );
   });
 
-  it('rejects every single-digit error', () => {
+  test('rejects every single-digit error', () => {
     fc.assert(
       fc.property(
         generateDigits(12),
@@ -86,7 +89,7 @@ describe('normalizeBarcode', () => {
     );
   });
 
-  it('is idempotent', () => {
+  test('is idempotent', () => {
     fc.assert(
       fc.property(fc.constantFrom(7, 11, 12).chain(generateDigits), (payload) => {
         const normalized = listValidCodes(payload).map((code) => normalizeBarcode(code));
@@ -97,14 +100,14 @@ describe('normalizeBarcode', () => {
 });
 
 describe('listEquivalentBarcodes', () => {
-  it.each(['4006381333931', '0036000291452', '96385074'])(
+  test.each(['4006381333931', '0036000291452', '96385074'])(
     'returns only %s, which has no UPC-E form',
     (code) => {
       expect(listEquivalentBarcodes(code)).toEqual([code]);
     },
   );
 
-  it('relates the typed and the scanned form of every UPC-E code', () => {
+  test('relates the typed and the scanned form of every UPC-E code', () => {
     fc.assert(
       fc.property(generateDigits(6), (body) => {
         const [code] = listValidCodes(`0${body}`, 'upc_e');

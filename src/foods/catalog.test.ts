@@ -42,36 +42,36 @@ function listDuplicates(values) {
 }
 
 describe('food catalog', () => {
-  it('has its content hash as its version', () => {
+  test('has its content hash as its version', () => {
     expect(version).toBe(createHash('sha256').update(JSON.stringify(entries)).digest('hex').slice(0, 12));
   });
 
-  it('has only valid entries', () => {
+  test('has only valid entries', () => {
     const errors = entries.flatMap((entry) =>
       (entrySchema.safeParse(entry).error?.issues ?? []).map((issue) => ({ id: entry.id, ...issue })),
     );
     expect(errors).toEqual([]);
   });
 
-  it('has unique ids', () => {
+  test('has unique ids', () => {
     expect(listDuplicates(entries.map((entry) => entry.id))).toEqual([]);
   });
 
-  it('has unique barcodes', () => {
+  test('has unique barcodes', () => {
     expect(listDuplicates(barcodes)).toEqual([]);
   });
 
-  it('has no two entries with the same brand, name and type', () => {
+  test('has no two entries with the same brand, name and type', () => {
     expect(listDuplicates(entries.map(({ brand, name, type }) => `${brand} ${name} ${type}`))).toEqual([]);
   });
 
-  it('has at least 400 products, 40 brands and 120 barcodes', () => {
+  test('has at least 400 products, 40 brands and 120 barcodes', () => {
     expect(products.length).toBeGreaterThanOrEqual(400);
     expect(new Set(products.map((entry) => entry.brand)).size).toBeGreaterThanOrEqual(40);
     expect(barcodes.length).toBeGreaterThanOrEqual(120);
   });
 
-  it('has one typical entry of each type, marked as an estimate', () => {
+  test('has one typical entry of each type, marked as an estimate', () => {
     expect(entries.filter((entry) => entry.source === 'median')).toMatchObject(
       FOOD_TYPES.map((type) => ({ type, isEstimate: true })),
     );

@@ -20,7 +20,7 @@ async function openVersion1(connection?) {
 }
 
 describe('syncFoodCatalog', () => {
-  it('loads the bundled catalog in one commit', async () => {
+  test('loads the bundled catalog in one commit', async () => {
     const database = await openDatabaseWithFoods([]);
     const onCommit = jest.fn();
     database.subscribe(onCommit);
@@ -31,7 +31,7 @@ describe('syncFoodCatalog', () => {
     expect(onCommit).toHaveBeenCalledTimes(1);
   });
 
-  it('changes nothing when the version is unchanged', async () => {
+  test('changes nothing when the version is unchanged', async () => {
     const database = await openVersion1();
 
     await syncFoodCatalog(database, buildCatalog('1', []));
@@ -39,7 +39,7 @@ describe('syncFoodCatalog', () => {
     expect(await readFoods(database)).toHaveLength(2);
   });
 
-  it('updates and adds foods for a new version', async () => {
+  test('updates and adds foods for a new version', async () => {
     const database = await openVersion1();
     const entries = ['added', 'logged', 'unused'].map((id) => ({ id, kcalPer100g: 400 }));
 
@@ -48,7 +48,7 @@ describe('syncFoodCatalog', () => {
     expect(await readFoods(database)).toEqual(entries.map((entry) => ({ ...entry, hidden: 0 })));
   });
 
-  it('leaves logged meals unchanged', async () => {
+  test('leaves logged meals unchanged', async () => {
     const database = await openVersion1();
 
     await syncFoodCatalog(database, buildCatalog('2', [{ id: 'logged', kcalPer100g: 400 }]));
@@ -57,7 +57,7 @@ describe('syncFoodCatalog', () => {
     expect(meals).toEqual([{ foodName: 'Logged name', kcal: 180 }]);
   });
 
-  it('deletes a removed food, or hides it when a meal references it', async () => {
+  test('deletes a removed food, or hides it when a meal references it', async () => {
     const database = await openVersion1();
 
     await syncFoodCatalog(database, buildCatalog('2', []));
@@ -65,7 +65,7 @@ describe('syncFoodCatalog', () => {
     expect(await readFoods(database)).toMatchObject([{ id: 'logged', hidden: 1 }]);
   });
 
-  it("keeps the owner's foods", async () => {
+  test("keeps the owner's foods", async () => {
     const database = await openDatabaseWithFoods([{ id: 'custom' }]);
 
     await syncFoodCatalog(database, buildCatalog('1', []));
@@ -73,7 +73,7 @@ describe('syncFoodCatalog', () => {
     expect(await readFoods(database)).toMatchObject([{ id: 'custom', hidden: 0 }]);
   });
 
-  it('keeps the previous catalog when a statement fails', async () => {
+  test('keeps the previous catalog when a statement fails', async () => {
     const connection = openTestConnection();
     const database = await openVersion1(connection);
     const previousFoods = await readFoods(database);

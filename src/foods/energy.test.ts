@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { convertToKcalPer100g, isPlausibleDensity } from './energy';
 
 describe('convertToKcalPer100g', () => {
-  it.each([
+  test.each([
     ['360', 'kcalPer100g', 360],
     ['83,7', 'kcalPer100g', 83.7],
     ['3600', 'kcalPerKg', 360],
@@ -19,19 +19,19 @@ describe('convertToKcalPer100g', () => {
     expect(convertToKcalPer100g(text, unit, null)).toBe(expected);
   });
 
-  it('converts 78 kcal per 85 g can to 91.8', () => {
+  test('converts 78 kcal per 85 g can to 91.8', () => {
     expect(convertToKcalPer100g('78', 'kcalPerServing', 85)).toBe(91.8);
   });
 
-  it.each([null, 0])('returns null for kcal per serving when servingGrams is %s', (servingGrams) => {
+  test.each([null, 0])('returns null for kcal per serving when servingGrams is %s', (servingGrams) => {
     expect(convertToKcalPer100g('78', 'kcalPerServing', servingGrams)).toBeNull();
   });
 
-  it.each(['', '3,6,0', '3,600,5', '-3600', '3e3', '3600 kcal'])('rejects %j', (text) => {
+  test.each(['', '3,6,0', '3,600,5', '-3600', '3e3', '3600 kcal'])('rejects %j', (text) => {
     expect(convertToKcalPer100g(text, 'kcalPerKg', null)).toBeNull();
   });
 
-  it('gives the same result for kcal/kg in every locale format', () => {
+  test('gives the same result for kcal/kg in every locale format', () => {
     fc.assert(
       fc.property(
         fc.integer({ min: 10, max: 7000 }),
@@ -47,7 +47,7 @@ describe('convertToKcalPer100g', () => {
 });
 
 describe('isPlausibleDensity', () => {
-  it.each([
+  test.each([
     [400, 'wet', false],
     [90, 'wet', true],
     [90, 'dry', false],

@@ -1,7 +1,7 @@
 import { openDatabaseWithFoods } from '../../test/foodFixtures';
 import { createFoodLookup } from './foodLookup';
 
-it.each([
+test.each([
   ['0036000291452', 'food'],
   ['036000291452', 'food'],
   ['4006381333931', undefined],

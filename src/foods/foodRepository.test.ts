@@ -27,7 +27,7 @@ async function findNameByBarcode(foods, barcode) {
 }
 
 describe('getFood', () => {
-  it('returns every inserted field', async () => {
+  test('returns every inserted field', async () => {
     const food = buildFood({ brand: 'Acme', isEstimate: true, servingGrams: 85, servingUnit: 'can' });
     const database = await openDatabaseWithFoods([food]);
 
@@ -43,7 +43,7 @@ describe('searchFoods', () => {
     { name: 'Mix_2' },
   ];
 
-  it.each([
+  test.each([
     ['pate chicken', ['Chicken Pâté']],
     ['hills', ['Metabolic']],
     ['HILL’S meta', ['Metabolic']],
@@ -56,27 +56,27 @@ describe('searchFoods', () => {
     expect(await searchNames(foods, text)).toEqual(expected);
   });
 
-  it('excludes hidden foods', async () => {
+  test('excludes hidden foods', async () => {
     expect(await searchNames([{ name: 'Tuna', hidden: true }], 'tuna')).toEqual([]);
   });
 
-  it('ranks a whole word above a prefix above a substring', async () => {
+  test('ranks a whole word above a prefix above a substring', async () => {
     const names = await searchNames([{ name: 'Dream' }, { name: 'Reamer' }, { name: 'Big ream' }], 'ream');
 
     expect(names).toEqual(['Big ream', 'Reamer', 'Dream']);
   });
 
-  it("ranks the owner's foods above built-in foods", async () => {
+  test("ranks the owner's foods above built-in foods", async () => {
     const names = await searchNames([{ name: 'Tuna', source: 'builtin' }, { name: 'Tuna flakes' }], 'tuna');
 
     expect(names).toEqual(['Tuna flakes', 'Tuna']);
   });
 
-  it('accepts a text of 2,000 terms', async () => {
+  test('accepts a text of 2,000 terms', async () => {
     expect(await searchNames([{ name: 'Tuna' }], 'tuna '.repeat(2000))).toEqual(['Tuna']);
   });
 
-  it('finds a catalog food by its name and brand in reverse word order', async () => {
+  test('finds a catalog food by its name and brand in reverse word order', async () => {
     const database = await openDatabaseWithFoods([]);
     await syncFoodCatalog(database);
 
@@ -91,7 +91,7 @@ describe('searchFoods', () => {
 });
 
 describe('findFoodByBarcode', () => {
-  it("prefers the owner's food to a newer built-in food", async () => {
+  test("prefers the owner's food to a newer built-in food", async () => {
     const foods = [
       { name: 'Built-in', source: 'builtin', barcode: BARCODE, updatedAt: '2028-01-01T00:00:00.000Z' },
       { name: 'Corrected', barcode: BARCODE },
@@ -100,7 +100,7 @@ describe('findFoodByBarcode', () => {
     expect(await findNameByBarcode(foods, BARCODE)).toBe('Corrected');
   });
 
-  it("prefers the newest of the owner's foods", async () => {
+  test("prefers the newest of the owner's foods", async () => {
     const foods = [
       { name: 'Older', barcode: BARCODE },
       { name: 'Newer', barcode: BARCODE, updatedAt: '2027-02-01T00:00:00.000Z' },
@@ -109,17 +109,17 @@ describe('findFoodByBarcode', () => {
     expect(await findNameByBarcode(foods, BARCODE)).toBe('Newer');
   });
 
-  it('excludes hidden foods', async () => {
+  test('excludes hidden foods', async () => {
     expect(await findNameByBarcode([{ barcode: BARCODE, hidden: true }], BARCODE)).toBeNull();
   });
 
-  it('finds a typed UPC-E code by its scanned expansion', async () => {
+  test('finds a typed UPC-E code by its scanned expansion', async () => {
     expect(await findNameByBarcode([{ name: 'Typed', barcode: '01234565' }], '0012345000065')).toBe('Typed');
   });
 });
 
 describe('listOwnerFoods', () => {
-  it('lists visible custom and scanned foods by name', async () => {
+  test('lists visible custom and scanned foods by name', async () => {
     const database = await openDatabaseWithFoods([
       { name: 'Tuna' },
       { name: 'beef', source: 'scanned' },
@@ -132,7 +132,7 @@ describe('listOwnerFoods', () => {
 });
 
 describe('updateFood', () => {
-  it('makes the new name searchable', async () => {
+  test('makes the new name searchable', async () => {
     const database = await openDatabaseWithFoods([{ id: 'food', name: 'Tuna' }]);
 
     await database.write((transaction) => updateFood(transaction, buildFood({ id: 'food', name: 'Duck' })));
@@ -142,7 +142,7 @@ describe('updateFood', () => {
 });
 
 describe('removeFoods', () => {
-  it('deletes a food without meals', async () => {
+  test('deletes a food without meals', async () => {
     const database = await openDatabaseWithFoods([{ id: 'food' }]);
 
     await database.write((transaction) => removeFoods(transaction, 'id', 'food'));
@@ -150,7 +150,7 @@ describe('removeFoods', () => {
     expect(await database.read((reader) => getFood(reader, 'food'))).toBeNull();
   });
 
-  it('hides a food that a meal references', async () => {
+  test('hides a food that a meal references', async () => {
     const database = await openDatabaseWithFoods([{ id: 'food' }]);
     await insertMealOfFood(database, 'food');
 

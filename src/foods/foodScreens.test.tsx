@@ -37,7 +37,7 @@ async function fillForm(energy = '360') {
 }
 
 describe('a new food', () => {
-  it('is saved from a figure per can', async () => {
+  test('is saved from a figure per can', async () => {
     const app = await renderApp({ url: '/food-editor' });
 
     await enterText('Name', 'Chicken pâté');
@@ -53,7 +53,7 @@ describe('a new food', () => {
     ]);
   });
 
-  it('continues to the amount step while a meal is being logged', async () => {
+  test('continues to the amount step while a meal is being logged', async () => {
     const app = await renderApp({ url: '/food-editor?catId=cat&date=2027-01-09&name=Tuna' });
 
     await enterText('Energy in kcal/100 g', '360');
@@ -64,7 +64,7 @@ describe('a new food', () => {
     expect(screen).toHavePathnameWithParams(`/meal-amount?foodId=${food.id}&catId=cat&date=2027-01-09`);
   });
 
-  it('shows errors at the fields and keeps the text', async () => {
+  test('shows errors at the fields and keeps the text', async () => {
     await renderApp({ url: '/food-editor' });
 
     await fillForm('3,6,0');
@@ -77,7 +77,7 @@ describe('a new food', () => {
     expect(screen.getByLabelText('Barcode (optional)')).toHaveDisplayValue('036000291453');
   });
 
-  it('clears the energy error when another unit makes the figure valid', async () => {
+  test('clears the energy error when another unit makes the figure valid', async () => {
     await renderApp({ url: '/food-editor' });
     await fillForm('3600');
     await pressControl('Save');
@@ -87,7 +87,7 @@ describe('a new food', () => {
     expect(screen.queryByText(/Enter a number/)).toBeNull();
   });
 
-  it.each([
+  test.each([
     [true, 1],
     [false, 0],
   ])(
@@ -105,7 +105,7 @@ describe('a new food', () => {
     },
   );
 
-  it('stays in the form when the save fails', async () => {
+  test('stays in the form when the save fails', async () => {
     const app = await renderApp({ url: '/food-editor' });
     failStatements(app, /INSERT INTO foods/);
 
@@ -125,7 +125,7 @@ describe('a corrected copy', () => {
     return app;
   }
 
-  it('takes over the barcode with the other fields copied', async () => {
+  test('takes over the barcode with the other fields copied', async () => {
     const app = await saveCorrection();
 
     expect(await createFoodLookup(app.database).byBarcode(CATALOG_BARCODE)).toMatchObject({
@@ -136,14 +136,14 @@ describe('a corrected copy', () => {
     });
   });
 
-  it('leaves the catalog food unchanged', async () => {
+  test('leaves the catalog food unchanged', async () => {
     const app = await saveCorrection();
 
     const rows = await selectRows(app, `SELECT kcalPer100g FROM foods WHERE id = '${CATALOG_FOOD_ID}'`);
     expect(rows).toEqual([{ kcalPer100g: 83.6 }]);
   });
 
-  it("of the owner's food updates that food", async () => {
+  test("of the owner's food updates that food", async () => {
     const app = await renderWithFood('/food-editor?copyOf=kibble');
 
     await enterText('Energy in kcal/100 g', '400');
@@ -154,7 +154,7 @@ describe('a corrected copy', () => {
 });
 
 describe('My foods', () => {
-  it('lists a food after it is added', async () => {
+  test('lists a food after it is added', async () => {
     await renderApp({ url: '/my-foods' });
     expect(screen.getByText('No foods of your own yet')).toBeOnTheScreen();
 
@@ -165,7 +165,7 @@ describe('My foods', () => {
     expect(screen.getByText('Chicken bites')).toBeOnTheScreen();
   });
 
-  it('edits a food without changing its logged meal', async () => {
+  test('edits a food without changing its logged meal', async () => {
     const app = await renderWithFood('/my-foods', { hasMeal: true });
 
     await pressControl(/^House kibble/);
@@ -176,7 +176,7 @@ describe('My foods', () => {
     expect(await selectRows(app, 'SELECT kcal FROM meals')).toEqual([{ kcal: 180 }]);
   });
 
-  it('hides a deleted food that a meal references', async () => {
+  test('hides a deleted food that a meal references', async () => {
     const app = await renderWithFood('/my-foods', { hasMeal: true });
 
     await pressControl(/^House kibble/);
@@ -186,7 +186,7 @@ describe('My foods', () => {
     expect(await selectOwnerFoods(app)).toMatchObject([{ hidden: 1 }]);
   });
 
-  it.each([true, false])('undoes a deletion when hasMeal is %s', async (hasMeal) => {
+  test.each([true, false])('undoes a deletion when hasMeal is %s', async (hasMeal) => {
     await renderWithFood('/my-foods', { hasMeal });
     fireEvent(screen.getByRole('button', { name: /^House kibble/ }), 'accessibilityAction');
     await flushUpdates();
@@ -196,7 +196,7 @@ describe('My foods', () => {
     expect(screen.getByText('House kibble')).toBeOnTheScreen();
   });
 
-  it('logs a food for the given cat and date', async () => {
+  test('logs a food for the given cat and date', async () => {
     await renderWithFood('/my-foods?catId=cat&date=2027-01-09');
 
     await pressControl('Log House kibble');
@@ -205,7 +205,7 @@ describe('My foods', () => {
   });
 });
 
-it('reports a link to a food that does not exist', async () => {
+test('reports a link to a food that does not exist', async () => {
   await renderApp({ url: '/food-editor?foodId=missing', cats: [] });
 
   expect(screen.getByText('This food is not here')).toBeOnTheScreen();

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { buildSearchText, splitSearchTerms } from './searchText';
 
 describe('splitSearchTerms', () => {
-  it.each([
+  test.each([
     ['Chicken PÂTÉ', ['chicken', 'pate']],
     ["Hill's", ['hills']],
     ['Hill’s c/d', ['hills', 'cd']],
@@ -18,7 +18,7 @@ describe('splitSearchTerms', () => {
     expect(splitSearchTerms(text)).toEqual(expected);
   });
 
-  it('is idempotent', () => {
+  test('is idempotent', () => {
     fc.assert(
       fc.property(fc.string({ unit: 'grapheme' }), (text) => {
         const terms = splitSearchTerms(text);
@@ -29,7 +29,7 @@ describe('splitSearchTerms', () => {
 });
 
 describe('buildSearchText', () => {
-  it('delimits the brand, name and type terms with spaces', () => {
+  test('delimits the brand, name and type terms with spaces', () => {
     expect(buildSearchText({ brand: "Hill's", name: 'Pâté', type: 'wet' })).toBe(' hills pate wet ');
   });
 });

@@ -9,7 +9,7 @@ import { formatKcal } from './mealText';
 import { describeTreatShare } from './treatShare';
 
 describe('calculateBalance against 240 kcal', () => {
-  it.each([
+  test.each([
     [0, 'under', 240, 'kcal remaining'],
     [215.9, 'under', 24, 'kcal remaining'],
     [216, 'within', 24, 'kcal remaining'],
@@ -20,11 +20,11 @@ describe('calculateBalance against 240 kcal', () => {
     expect(calculateBalance(kcal, 240, true)).toMatchObject({ status, kcalDifference, differenceLabel });
   });
 
-  it('rounds so that the two figures add up to the target', () => {
+  test('rounds so that the two figures add up to the target', () => {
     expect(calculateBalance(127.5, 240, true)).toMatchObject({ kcalEaten: 128, kcalDifference: 112 });
   });
 
-  it('does not call the shortfall of an earlier day remaining', () => {
+  test('does not call the shortfall of an earlier day remaining', () => {
     expect(calculateBalance(100, 240, false).differenceLabel).toBe('kcal under');
   });
 });
@@ -32,7 +32,7 @@ describe('calculateBalance against 240 kcal', () => {
 describe('describeTreatShare against 240 kcal', () => {
   const describeMeals = (...meals) => describeTreatShare({ meals, kcalTarget: 240 });
 
-  it.each([
+  test.each([
     [0.5, 'Treats 0.2% of target', false],
     [8, 'Treats 3% of target', false],
     [24, 'Treats 10% of target', false],
@@ -45,13 +45,13 @@ describe('describeTreatShare against 240 kcal', () => {
     });
   });
 
-  it('returns null without treats', () => {
+  test('returns null without treats', () => {
     expect(describeMeals({ foodType: 'wet', kcal: 100 })).toBeNull();
   });
 });
 
 describe('gramsSchema', () => {
-  it.each([
+  test.each([
     ['1', 1],
     ['42,5', 42.5],
     [' 42.5 ', 42.5],
@@ -60,14 +60,14 @@ describe('gramsSchema', () => {
     expect(gramsSchema.parse(text)).toBe(grams);
   });
 
-  it.each(['', '0', '0.9', '1000.1', '-4', '1e1', '4,2,5', '50g'])('rejects %j with the range', (text) => {
+  test.each(['', '0', '0.9', '1000.1', '-4', '1e1', '4,2,5', '50g'])('rejects %j with the range', (text) => {
     const messages = gramsSchema.safeParse(text).error.issues.map((issue) => issue.message);
     expect(messages).toEqual(['Enter an amount from 1 to 1000 g.']);
   });
 });
 
 describe('listPortions', () => {
-  it('lists a quarter, half and whole serving', () => {
+  test('lists a quarter, half and whole serving', () => {
     expect(listPortions({ servingGrams: 85, servingUnit: 'can' })).toMatchObject([
       { label: '¼ can', value: 21.3 },
       { label: '½ can', value: 42.5 },
@@ -75,18 +75,18 @@ describe('listPortions', () => {
     ]);
   });
 
-  it('omits a portion below 1 g', () => {
+  test('omits a portion below 1 g', () => {
     const portions = listPortions({ servingGrams: 3, servingUnit: 'pouch' });
     expect(portions.map((portion) => portion.label)).toEqual(['½ pouch', '1 pouch']);
   });
 
-  it('is empty for an unknown serving size', () => {
+  test('is empty for an unknown serving size', () => {
     expect(listPortions({ servingGrams: null, servingUnit: null })).toEqual([]);
   });
 });
 
 describe('calculateGramsToFill', () => {
-  it('returns the largest whole amount that does not exceed remainingKcal', () => {
+  test('returns the largest whole amount that does not exceed remainingKcal', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: 2000 }), fc.integer({ min: 1, max: 700 }), (kcal, density) => {
         const grams = calculateGramsToFill(kcal, density);
@@ -96,22 +96,25 @@ describe('calculateGramsToFill', () => {
     );
   });
 
-  it('returns 0 above the target', () => {
+  test('returns 0 above the target', () => {
     expect(calculateGramsToFill(-20, 360)).toBe(0);
   });
 });
 
 describe('parseMealDate', () => {
-  it('accepts an earlier date', () => {
+  test('accepts an earlier date', () => {
     expect(parseMealDate('2027-01-09', '2027-01-10')).toBe('2027-01-09');
   });
 
-  it.each([undefined, '', 'yesterday', '2026-02-30', '2027-01-11'])('falls back to today for %j', (param) => {
-    expect(parseMealDate(param, '2027-01-10')).toBe('2027-01-10');
-  });
+  test.each([undefined, '', 'yesterday', '2026-02-30', '2027-01-11'])(
+    'falls back to today for %j',
+    (param) => {
+      expect(parseMealDate(param, '2027-01-10')).toBe('2027-01-10');
+    },
+  );
 });
 
-it.each([
+test.each([
   [79.9, '80 kcal'],
   [0.42, '0.4 kcal'],
 ])('formatKcal formats %d as "%s"', (kcal, text) => {

@@ -31,7 +31,7 @@ function selectMeals(app) {
 }
 
 describe('Log meal', () => {
-  it('repeats a meal in three taps from Today', async () => {
+  test('repeats a meal in three taps from Today', async () => {
     const app = await renderWithMeals('/', [{ grams: 25, date: '2027-01-09' }]);
 
     await pressControl('Log meal');
@@ -43,7 +43,7 @@ describe('Log meal', () => {
     expect((await selectMeals(app))[1]).toMatchObject({ grams: 25, date: '2027-01-10', time: '15:00' });
   });
 
-  it('logs to the earlier day that Today shows, and returns to it', async () => {
+  test('logs to the earlier day that Today shows, and returns to it', async () => {
     await renderWithMeals('/', [{ grams: 25 }]);
 
     await pressControl('Previous day');
@@ -55,7 +55,7 @@ describe('Log meal', () => {
     expect(screen.getByLabelText('100 of 240 kcal eaten')).toBeOnTheScreen();
   });
 
-  it('logs to the new day if midnight passes while a food is being chosen', async () => {
+  test('logs to the new day if midnight passes while a food is being chosen', async () => {
     const app = await renderWithMeals('/', [{}]);
 
     await pressControl('Log meal');
@@ -66,12 +66,12 @@ describe('Log meal', () => {
     expect((await selectMeals(app))[1]).toMatchObject({ date: '2027-01-11', time: '00:01' });
   });
 
-  it('offers typical foods as estimates before the first meal', async () => {
+  test('offers typical foods as estimates before the first meal', async () => {
     await renderWithMeals('/log-meal');
     expect(screen.getByRole('button', { name: /Typical dry food/ })).toHaveTextContent(/estimate/);
   });
 
-  it.each([
+  test.each([
     [false, '/paywall'],
     [true, '/scanner'],
   ])('opens from Scan, when isPremium is %s, %s', async (isPremium, pathname) => {
@@ -82,7 +82,7 @@ describe('Log meal', () => {
 });
 
 describe('search', () => {
-  it('covers custom foods and the catalog', async () => {
+  test('covers custom foods and the catalog', async () => {
     await renderWithMeals('/log-meal');
     await enterText(SEARCH_LABEL, 'stew');
     expect(screen.getByText('House stew')).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe('search', () => {
     expect(screen.getAllByText(/^Hill['’]s/).length).toBeGreaterThan(0);
   });
 
-  it('hides the results of the previous keystroke at once', async () => {
+  test('hides the results of the previous keystroke at once', async () => {
     await renderWithMeals('/log-meal');
     await enterText(SEARCH_LABEL, 'house');
 
@@ -100,7 +100,7 @@ describe('search', () => {
     await flushUpdates();
   });
 
-  it('ignores a slow result that arrives after the next keystroke', async () => {
+  test('ignores a slow result that arrives after the next keystroke', async () => {
     const app = await renderWithMeals('/log-meal');
     const pendingReads = [];
     const { getAllAsync } = app.connection;
@@ -115,7 +115,7 @@ describe('search', () => {
     expect(screen.getByText('House stew')).toBeOnTheScreen();
   });
 
-  it('offers a custom food with the typed name when nothing matches', async () => {
+  test('offers a custom food with the typed name when nothing matches', async () => {
     await renderWithMeals('/log-meal');
     await enterText(SEARCH_LABEL, 'Grandma’s 100% mix');
     await pressControl('Add custom food');
@@ -124,32 +124,32 @@ describe('search', () => {
 });
 
 describe('the amount step', () => {
-  it('previews the calories and the balance', async () => {
+  test('previews the calories and the balance', async () => {
     await renderAmountStep(KIBBLE, [{ grams: 30 }]);
     await enterText(AMOUNT_LABEL, '12,5');
     expect(screen.getByText('50 kcal')).toBeOnTheScreen();
     expect(screen.getByText('70 kcal remaining after this')).toBeOnTheScreen();
   });
 
-  it('fills in a fraction of the serving', async () => {
+  test('fills in a fraction of the serving', async () => {
     await renderAmountStep(CANNED_FOOD);
     await chooseOption('Half can, 42.5 g');
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('42.5');
   });
 
-  it('fills in the grams that complete the target', async () => {
+  test('fills in the grams that complete the target', async () => {
     await renderAmountStep(CANNED_FOOD, [{ grams: 45 }]);
     await pressControl('Use 60 g');
     expect(screen.getByText('0 kcal remaining after this')).toBeOnTheScreen();
   });
 
-  it('does not offer to complete the target with treats', async () => {
+  test('does not offer to complete the target with treats', async () => {
     await renderAmountStep(TREAT);
     expect(screen.getByText(/60 g would fill the rest of today’s target, but treats/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Use 60 g' })).toBeNull();
   });
 
-  it('shows the range at the field and keeps the text', async () => {
+  test('shows the range at the field and keeps the text', async () => {
     await renderAmountStep(KIBBLE);
     await enterText(AMOUNT_LABEL, '5000');
     await pressControl('Save');
@@ -157,7 +157,7 @@ describe('the amount step', () => {
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('5000');
   });
 
-  it('keeps the amount after a failed save', async () => {
+  test('keeps the amount after a failed save', async () => {
     const app = await renderAmountStep(KIBBLE);
     failStatements(app, /INSERT INTO meals/);
     await enterText(AMOUNT_LABEL, '20');
@@ -166,7 +166,7 @@ describe('the amount step', () => {
     expect(screen.getByLabelText(AMOUNT_LABEL)).toHaveDisplayValue('20');
   });
 
-  it('saves once on a double tap', async () => {
+  test('saves once on a double tap', async () => {
     const app = await renderAmountStep(KIBBLE);
     await enterText(AMOUNT_LABEL, '20');
     fireEvent.press(screen.getByRole('button', { name: 'Save' }));
@@ -175,7 +175,7 @@ describe('the amount step', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('logs a corrected copy of a built-in food', async () => {
+  test('logs a corrected copy of a built-in food', async () => {
     const app = await renderAmountStep({ id: 'typical-dry' });
     await pressControl('My label differs');
     await enterText('Energy in kcal/100 g', '300');
@@ -185,7 +185,7 @@ describe('the amount step', () => {
     expect(await selectMeals(app)).toMatchObject([{ kcal: 30 }]);
   });
 
-  it.each([
+  test.each([
     ['/meal-amount', 'This food is not here'],
     ['/meal-amount?mealId=deleted', 'This meal is not here'],
     ['/log-meal?catId=deleted', 'This cat is not here'],
@@ -202,7 +202,7 @@ describe('editing a meal', () => {
     return app;
   }
 
-  it('previews with the stored density and counts the meal once', async () => {
+  test('previews with the stored density and counts the meal once', async () => {
     const app = await renderWithMeals('/', [{ grams: 30 }]);
     await act(() => storeFood(app, { ...KIBBLE, kcalPer100g: 300 }));
     await pressControl(/^House kibble/);
@@ -210,7 +210,7 @@ describe('editing a meal', () => {
     expect(screen.getByText('80 kcal remaining after this')).toBeOnTheScreen();
   });
 
-  it('shows the new amount and time on Today', async () => {
+  test('shows the new amount and time on Today', async () => {
     await openMeal();
     await enterText(AMOUNT_LABEL, '40');
     await pickValue('Time', '09:15');
@@ -218,7 +218,7 @@ describe('editing a meal', () => {
     expect(screen.getByText('9:15 AM · 40 g')).toBeOnTheScreen();
   });
 
-  it('names the date to which the meal moved', async () => {
+  test('names the date to which the meal moved', async () => {
     await openMeal();
     await pickValue('Date', '2027-01-09');
     await pressControl('Save');
@@ -226,7 +226,7 @@ describe('editing a meal', () => {
     expect(screen.getByText('No meals yet today')).toBeOnTheScreen();
   });
 
-  it('deletes it with Undo', async () => {
+  test('deletes it with Undo', async () => {
     await openMeal();
     await pressControl('Delete meal');
     expect(screen.getByText('No meals yet today')).toBeOnTheScreen();

@@ -38,18 +38,18 @@ describe('a 50 g meal whose food changes from 360 to 400 kcal/100 g', () => {
     return { ...fixture, meal };
   }
 
-  it('keeps its name and 180 kcal', async () => {
+  test('keeps its name and 180 kcal', async () => {
     const { meal, readMeal } = await createChangedFoodFixture();
     expect(await readMeal(meal)).toMatchObject({ foodName: 'House kibble', kcal: 180 });
   });
 
-  it('keeps 180 kcal when its time is edited', async () => {
+  test('keeps 180 kcal when its time is edited', async () => {
     const { context, meal, readMeal } = await createChangedFoodFixture();
     await updateMeal(context, meal, { ...INPUT, time: '09:15' });
     expect(await readMeal(meal)).toMatchObject({ time: '09:15', kcal: 180 });
   });
 
-  it('scales by the stored density when its grams are edited', async () => {
+  test('scales by the stored density when its grams are edited', async () => {
     const { context, meal, readMeal } = await createChangedFoodFixture();
     await updateMeal(context, meal, { ...INPUT, grams: 25 });
     expect(await readMeal(meal)).toMatchObject({ grams: 25, kcal: 90 });
@@ -57,7 +57,7 @@ describe('a 50 g meal whose food changes from 360 to 400 kcal/100 g', () => {
 });
 
 describe('writing meals', () => {
-  it('restores a deleted meal unchanged', async () => {
+  test('restores a deleted meal unchanged', async () => {
     const { context, meals, readMeal } = await createFixture([{}]);
     await deleteMeal(context, meals[0]);
     expect(await readMeal(meals[0])).toBeNull();
@@ -65,14 +65,14 @@ describe('writing meals', () => {
     expect(await readMeal(meals[0])).toEqual(meals[0]);
   });
 
-  it('refuses a food that no longer exists', async () => {
+  test('refuses a food that no longer exists', async () => {
     const { context, cat } = await createFixture();
     await expect(logMeal(context, cat.id, 'missing', INPUT)).rejects.toMatchObject({
       userMessage: 'This food has been deleted.',
     });
   });
 
-  it.each([
+  test.each([
     ['logMeal', (context, meal) => logMeal(context, meal.catId, meal.foodId, INPUT)],
     ['updateMeal', (context, meal) => updateMeal(context, meal, INPUT)],
     ['deleteMeal', deleteMeal],
@@ -85,7 +85,7 @@ describe('writing meals', () => {
 });
 
 describe('loadDayLog', () => {
-  it('lists only that date, in time order', async () => {
+  test('lists only that date, in time order', async () => {
     const { readDayLog } = await createFixture([
       { time: '23:59' },
       { time: '00:00' },
@@ -95,7 +95,7 @@ describe('loadDayLog', () => {
     expect(meals.map((meal) => meal.time)).toEqual(['00:00', '23:59']);
   });
 
-  it('keeps the target of an earlier day after the goal changes', async () => {
+  test('keeps the target of an earlier day after the goal changes', async () => {
     const { context, cat, readDayLog } = await createFixture([], {
       weighIns: [{ daysAgo: 10, weightKg: 4 }],
     });
@@ -107,7 +107,7 @@ describe('loadDayLog', () => {
 });
 
 describe('listRecentFoods', () => {
-  it('lists each food once with its last amount, newest first', async () => {
+  test('lists each food once with its last amount, newest first', async () => {
     const { readRecentFoods } = await createFixture([
       { grams: 20, date: '2027-01-09' },
       { food: CANNED_FOOD, grams: 85, time: '07:00' },
@@ -119,25 +119,25 @@ describe('listRecentFoods', () => {
     ]);
   });
 
-  it('does not take the last amount from a back-dated meal', async () => {
+  test('does not take the last amount from a back-dated meal', async () => {
     const { readRecentFoods } = await createFixture([{ grams: 12 }, { grams: 99, date: '2027-01-02' }]);
     expect(await readRecentFoods()).toEqual([['House kibble', 12]]);
   });
 
-  it('excludes a deleted food', async () => {
+  test('excludes a deleted food', async () => {
     const { context, readRecentFoods } = await createFixture([{}, { food: TREAT, grams: 2 }]);
     await deleteFood(context, KIBBLE.id);
     expect(await readRecentFoods()).toEqual([['Fish bites', 2]]);
   });
 
-  it('excludes the meals of other cats', async () => {
+  test('excludes the meals of other cats', async () => {
     const { context, readRecentFoods } = await createFixture([{}]);
     const otherCat = await seedCat(context, { name: 'Pixel' });
     expect(await readRecentFoods(otherCat.id)).toEqual([]);
   });
 });
 
-it('finds a typical food of each type in the catalog', async () => {
+test('finds a typical food of each type in the catalog', async () => {
   const { database } = await createTestContext();
   const foods = await database.read(listTypicalFoods);
   expect(foods.map((food) => food.type)).toEqual(['dry', 'wet', 'treat']);

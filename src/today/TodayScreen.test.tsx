@@ -20,21 +20,21 @@ function renderToday(meals = [], catSeed = {}) {
 }
 
 describe('the ring', () => {
-  it('shows the whole target as remaining before the first meal', async () => {
+  test('shows the whole target as remaining before the first meal', async () => {
     await renderToday();
     expect(screen.getByLabelText('0 of 240 kcal eaten')).toBeOnTheScreen();
     expect(screen.getByText('240')).toBeOnTheScreen();
     expect(screen.getByText('No meals yet today')).toBeOnTheScreen();
   });
 
-  it('does not call an unfinished day under target', async () => {
+  test('does not call an unfinished day under target', async () => {
     await renderToday([{ grams: 40 }]);
     expect(screen.getByText('80')).toBeOnTheScreen();
     expect(screen.getByText('kcal remaining')).toBeOnTheScreen();
     expect(screen.queryByText('Under target')).toBeNull();
   });
 
-  it.each([
+  test.each([
     [54, 'Within target', 'kcal remaining'],
     [66, 'Within target', 'kcal over'],
     [67, 'Over target', 'kcal over'],
@@ -44,7 +44,7 @@ describe('the ring', () => {
     expect(screen.getByText(differenceLabel)).toBeOnTheScreen();
   });
 
-  it('loads again after a failed read', async () => {
+  test('loads again after a failed read', async () => {
     const app = await renderToday([{ date: '2027-01-09' }]);
     failStatements(app, /FROM meals/);
     await pressControl('Previous day');
@@ -55,20 +55,20 @@ describe('the ring', () => {
 });
 
 describe('treats', () => {
-  it('have no note at 10% of the target', async () => {
+  test('have no note at 10% of the target', async () => {
     await renderToday([{ food: TREAT, grams: 6 }]);
     expect(screen.getByText('Treats 10% of target')).toBeOnTheScreen();
     expect(screen.queryByText(/keeping treats/)).toBeNull();
   });
 
-  it('have a note above 10% of the target', async () => {
+  test('have a note above 10% of the target', async () => {
     await renderToday([{ food: TREAT, grams: 7 }]);
     expect(screen.getByText(/keeping treats to 10%/)).toBeOnTheScreen();
   });
 });
 
 describe('the date toolbar', () => {
-  it('shows an earlier day against its own target', async () => {
+  test('shows an earlier day against its own target', async () => {
     const weighIns = [
       { daysAgo: 7, weightKg: 5 },
       { daysAgo: 0, weightKg: 4 },
@@ -79,21 +79,21 @@ describe('the date toolbar', () => {
     expect(screen.getByText('Under target')).toBeOnTheScreen();
   });
 
-  it('shows a picked day without meals as not logged', async () => {
+  test('shows a picked day without meals as not logged', async () => {
     await renderToday();
     await pickValue('Day', '2026-12-25');
     expect(screen.getByLabelText('Day: Fri, Dec 25, 2026')).toBeOnTheScreen();
     expect(screen.getByText('Not logged')).toBeOnTheScreen();
   });
 
-  it('returns to today in one tap', async () => {
+  test('returns to today in one tap', async () => {
     await renderToday();
     await pickValue('Day', '2026-12-25');
     await pressControl('Back to today');
     expect(screen.getByText('Today, Jan 10')).toBeOnTheScreen();
   });
 
-  it('stops at today and at the birth date', async () => {
+  test('stops at today and at the birth date', async () => {
     await renderToday([], { birthDate: '2026-06-01' });
     expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
     await pickValue('Day', '2026-06-01');
@@ -102,7 +102,7 @@ describe('the date toolbar', () => {
 });
 
 describe('local midnight', () => {
-  it('starts a new day while the app is open', async () => {
+  test('starts a new day while the app is open', async () => {
     const app = await renderToday([{}]);
     app.clock.setTime('2027-01-11T00:00:00');
     await act(() => jest.advanceTimersByTimeAsync(60_000));
@@ -111,7 +111,7 @@ describe('local midnight', () => {
     expect(screen.getByLabelText('0 of 240 kcal eaten')).toBeOnTheScreen();
   });
 
-  it('starts a new day when the app resumes, also from an earlier day', async () => {
+  test('starts a new day when the app resumes, also from an earlier day', async () => {
     const app = await renderToday([{}]);
     await pressControl('Previous day');
     await resumeApp(app, '2027-01-12T07:00:00');
@@ -120,7 +120,7 @@ describe('local midnight', () => {
 });
 
 describe('deleting a meal', () => {
-  it('can be undone', async () => {
+  test('can be undone', async () => {
     await renderToday([{}]);
     await pressControl(DELETE_LABEL);
     expect(screen.getByLabelText('0 of 240 kcal eaten')).toBeOnTheScreen();
@@ -128,7 +128,7 @@ describe('deleting a meal', () => {
     expect(screen.getByLabelText('120 of 240 kcal eaten')).toBeOnTheScreen();
   });
 
-  it('is available as a screen reader action', async () => {
+  test('is available as a screen reader action', async () => {
     const app = await renderToday([{}]);
     fireEvent(screen.getByText('House kibble'), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
@@ -137,7 +137,7 @@ describe('deleting a meal', () => {
     expect(await selectRows(app, 'SELECT * FROM meals')).toEqual([]);
   });
 
-  it('reports a failure and keeps the meal', async () => {
+  test('reports a failure and keeps the meal', async () => {
     const app = await renderToday([{}]);
     failStatements(app, /DELETE FROM meals/);
     await pressControl(DELETE_LABEL);
@@ -147,7 +147,7 @@ describe('deleting a meal', () => {
 });
 
 describe('an unusual target', () => {
-  it.each([
+  test.each([
     [145, /below 150 kcal a day/],
     [650, /above 600 kcal a day/],
   ])('of %d kcal shows a warning', async (kcalOverride, warning) => {
@@ -155,7 +155,7 @@ describe('an unusual target', () => {
     expect(screen.getByText(warning)).toBeOnTheScreen();
   });
 
-  it('stays dismissed when a weigh-in changes the target', async () => {
+  test('stays dismissed when a weigh-in changes the target', async () => {
     const app = await renderToday([], { goal: 'lose', weighIns: [{ daysAgo: 30, weightKg: 3.5 }] });
     await pressControl('Got it');
     await act(() => logWeight(app, app.cat.id, { date: '2027-01-10', weightKg: 3.4, note: null }));
@@ -165,7 +165,7 @@ describe('an unusual target', () => {
   });
 });
 
-it('shows the meals of a read-only cat without controls to change them', async () => {
+test('shows the meals of a read-only cat without controls to change them', async () => {
   await renderApp({
     cats: [{}, { name: 'Pixel', mealDayCount: 1 }],
     prepare: ({ preferences }, cats) => preferences.set(SELECTED_CAT_ID, cats[1].id),

@@ -18,7 +18,7 @@ function listErrors(overrides) {
 }
 
 describe('foodFormSchema', () => {
-  it('trims text and turns blank optional fields into null', () => {
+  test('trims text and turns blank optional fields into null', () => {
     expect(parseForm({ name: ' Kibble ', brand: ' ', barcode: ' ' })).toEqual({
       name: 'Kibble',
       brand: null,
@@ -30,21 +30,21 @@ describe('foodFormSchema', () => {
     });
   });
 
-  it('keeps the serving of a figure per can', () => {
+  test('keeps the serving of a figure per can', () => {
     const food = parseForm({ type: 'wet', energy: '78', energyUnit: 'kcalPerServing', servingGrams: '85' });
 
     expect(food).toMatchObject({ kcalPer100g: 91.8, servingGrams: 85, servingUnit: 'can' });
   });
 
-  it('normalizes the barcode', () => {
+  test('normalizes the barcode', () => {
     expect(parseForm({ barcode: '036000291452' }).barcode).toBe('0036000291452');
   });
 
-  it.each(['1', '700'])('accepts %s kcal/100 g', (energy) => {
+  test.each(['1', '700'])('accepts %s kcal/100 g', (energy) => {
     expect(parseForm({ energy }).kcalPer100g).toBe(Number(energy));
   });
 
-  it.each([
+  test.each([
     [{ energy: '0.9' }, '1 to 700 kcal/100 g'],
     [{ energy: '700.1' }, '1 to 700 kcal/100 g'],
     [{ energy: '3,6,0' }, '1 to 700 kcal/100 g'],
@@ -55,7 +55,7 @@ describe('foodFormSchema', () => {
     expect(listErrors(overrides)).toEqual({ energy: [`Enter a number from ${expectedRange}.`] });
   });
 
-  it.each([
+  test.each([
     [{ name: ' ' }, 'name'],
     [{ name: 'a'.repeat(81) }, 'name'],
     [{ brand: 'a'.repeat(81) }, 'brand'],
@@ -66,7 +66,7 @@ describe('foodFormSchema', () => {
     expect(Object.keys(listErrors(overrides))).toEqual([field]);
   });
 
-  it('reports every invalid field at once', () => {
+  test('reports every invalid field at once', () => {
     const errors = listErrors({ name: '', energy: 'x', energyUnit: 'kcalPerServing', barcode: '1' });
 
     expect(Object.keys(errors).sort()).toEqual(['barcode', 'energy', 'name', 'servingGrams']);
@@ -74,7 +74,7 @@ describe('foodFormSchema', () => {
 });
 
 describe('describeEnergy', () => {
-  it.each([
+  test.each([
     [{ energy: '3,600', energyUnit: 'kcalPerKg' }, '360 kcal/100 g'],
     [{ energy: '91.8', servingGrams: '85', servingUnit: 'pouch' }, '91.8 kcal/100 g · 78 kcal/pouch'],
     [{ energy: '3600' }, null],
@@ -86,7 +86,7 @@ describe('describeEnergy', () => {
 describe('createDensityConfirmation', () => {
   const denseWetFood = { type: 'wet', kcalPer100g: 400 };
 
-  it.each([
+  test.each([
     [denseWetFood, 'That is high for wet food'],
     [{ type: 'dry', kcalPer100g: 90 }, 'That is low for dry food'],
     [{ type: 'dry', kcalPer100g: 400 }, undefined],
@@ -94,7 +94,7 @@ describe('createDensityConfirmation', () => {
     expect(createDensityConfirmation(input, {})?.title).toBe(expected);
   });
 
-  it('returns null for a density that was already confirmed', () => {
+  test('returns null for a density that was already confirmed', () => {
     expect(createDensityConfirmation(denseWetFood, denseWetFood)).toBeNull();
   });
 });

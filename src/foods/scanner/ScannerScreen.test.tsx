@@ -29,7 +29,7 @@ async function goBack() {
 }
 
 describe('scanning', () => {
-  it('opens the amount step with the cat and the date', async () => {
+  test('opens the amount step with the cat and the date', async () => {
     await renderScanner();
 
     await scanBarcode('036000291452', 'upc_a');
@@ -37,7 +37,7 @@ describe('scanning', () => {
     expect(screen).toHavePathnameWithParams('/meal-amount?foodId=known&catId=cat&date=2027-01-09');
   });
 
-  it('opens the food editor with the expanded code after a miss', async () => {
+  test('opens the food editor with the expanded code after a miss', async () => {
     await renderScanner();
 
     await scanBarcode('01234565', 'upc_e');
@@ -45,7 +45,7 @@ describe('scanning', () => {
     expect(screen.getByLabelText('Barcode (optional)')).toHaveDisplayValue('0012345000065');
   });
 
-  it('navigates once for thirty identical callbacks', async () => {
+  test('navigates once for thirty identical callbacks', async () => {
     const { lookup } = await renderScanner();
 
     await scanBarcode(KNOWN_BARCODE, 'ean13', 30);
@@ -55,7 +55,7 @@ describe('scanning', () => {
     expect(screen).toHavePathname('/scanner');
   });
 
-  it('works again after Back', async () => {
+  test('works again after Back', async () => {
     await renderScanner();
     await scanBarcode(KNOWN_BARCODE);
     await goBack();
@@ -65,7 +65,7 @@ describe('scanning', () => {
     expect(screen).toHavePathname('/meal-amount');
   });
 
-  it('ignores a reading with a wrong check digit', async () => {
+  test('ignores a reading with a wrong check digit', async () => {
     await renderScanner();
 
     await scanBarcode('0036000291453');
@@ -73,7 +73,7 @@ describe('scanning', () => {
     expect(screen).toHavePathname('/scanner');
   });
 
-  it('stops the camera when the screen loses focus', async () => {
+  test('stops the camera when the screen loses focus', async () => {
     await renderScanner();
 
     await scanBarcode(KNOWN_BARCODE);
@@ -81,7 +81,7 @@ describe('scanning', () => {
     expect(queryCamera()).toBeNull();
   });
 
-  it('does not navigate when the screen closes during the lookup', async () => {
+  test('does not navigate when the screen closes during the lookup', async () => {
     const { lookup } = await renderScanner();
     lookup.byBarcode.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 1000, null)));
     await scanBarcode(KNOWN_BARCODE);
@@ -92,7 +92,7 @@ describe('scanning', () => {
     expect(screen).toHavePathname('/');
   });
 
-  it('switches the torch on', async () => {
+  test('switches the torch on', async () => {
     await renderScanner();
 
     await pressControl('Torch', 'switch');
@@ -100,7 +100,7 @@ describe('scanning', () => {
     expect(queryCamera()).toHaveProp('isTorchOn', true);
   });
 
-  it('does not start the camera on the free tier', async () => {
+  test('does not start the camera on the free tier', async () => {
     await renderScanner({ isPremium: false });
 
     expect(queryCamera()).toBeNull();
@@ -108,7 +108,7 @@ describe('scanning', () => {
 });
 
 describe('typed entry', () => {
-  it('finds a food without camera permission', async () => {
+  test('finds a food without camera permission', async () => {
     await renderScanner({ permission: 'denied' });
 
     await enterText(TYPED_LABEL, '036000291452');
@@ -117,7 +117,7 @@ describe('typed entry', () => {
     expect(screen).toHavePathname('/meal-amount');
   });
 
-  it.each([
+  test.each([
     ['036000291453', /One of these digits looks wrong/],
     ['3600029145', /Enter all 8, 12 or 13 digits/],
   ])('keeps the invalid code %s and shows its error', async (code, expectedMessage) => {
@@ -132,7 +132,7 @@ describe('typed entry', () => {
 });
 
 describe('camera permission', () => {
-  it('is requested only after the explanation', async () => {
+  test('is requested only after the explanation', async () => {
     const app = await renderScanner({ permission: 'undetermined' });
     expect(app.barcodeCamera.requestPermission).not.toHaveBeenCalled();
 
@@ -141,7 +141,7 @@ describe('camera permission', () => {
     expect(queryCamera()).toBeOnTheScreen();
   });
 
-  it('links to the system settings when denied', async () => {
+  test('links to the system settings when denied', async () => {
     const app = await renderScanner({ permission: 'denied' });
 
     await pressControl('Open Settings');
@@ -149,7 +149,7 @@ describe('camera permission', () => {
     expect(app.openSystemSettings).toHaveBeenCalledTimes(1);
   });
 
-  it('is read again on return from the system settings', async () => {
+  test('is read again on return from the system settings', async () => {
     const app = await renderScanner({ permission: 'denied' });
     app.barcodeCamera.getPermission.mockResolvedValue('granted');
 
@@ -159,7 +159,7 @@ describe('camera permission', () => {
   });
 });
 
-it('offers a retry when no camera is available', async () => {
+test('offers a retry when no camera is available', async () => {
   await renderScanner();
   fireEvent(queryCamera(), 'unavailable');
   expect(screen.getByText('No camera is available')).toBeOnTheScreen();
