@@ -56,6 +56,37 @@ describe('searchFoods', () => {
     expect(await searchNames(foods, text)).toEqual(expected);
   });
 
+  describe('with words that are not in the name', () => {
+    const brandedFoods = [
+      { name: 'Chicken & Rice', brand: 'Purina Pro Plan' },
+      { name: 'Tuna', brand: 'Go-Cat' },
+      { name: 'Salmon', brand: 'Fancy Feast', type: 'wet' },
+    ];
+
+    test.each([
+      ['fancy feast cat food', ['Salmon']],
+      ['fancy feast cat fo', ['Salmon']],
+      ['dry food', ['Tuna', 'Chicken & Rice']],
+      ['cat food', ['Tuna']],
+      ['proplan', ['Chicken & Rice']],
+      ['gocat', ['Tuna']],
+      ['chicken&rice', ['Chicken & Rice']],
+      ['kibble', ['Tuna', 'Chicken & Rice']],
+      ['canned', ['Salmon']],
+      ['pouch', ['Salmon']],
+      ['b', []],
+      ['ki', []],
+    ])('for %j returns %j', async (text, expected) => {
+      expect(await searchNames(brandedFoods, text)).toEqual(expected);
+    });
+  });
+
+  test('ranks a word of the name above a type synonym', async () => {
+    const names = await searchNames([{ name: 'Tuna' }, { name: 'House kibble' }], 'kibble');
+
+    expect(names).toEqual(['House kibble', 'Tuna']);
+  });
+
   test('excludes hidden foods', async () => {
     expect(await searchNames([{ name: 'Tuna', hidden: true }], 'tuna')).toEqual([]);
   });

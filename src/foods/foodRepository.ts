@@ -1,7 +1,7 @@
 import type { Reader, Transaction } from '../database/statements';
 import { listEquivalentBarcodes } from './barcode';
 import type { Food } from './food';
-import { buildSearchText, splitSearchTerms } from './searchText';
+import { buildSearchText, findTypeBySynonym, listRequiredTerms, splitSearchTerms } from './searchText';
 
 type FoodRow = Omit<Food, 'isEstimate' | 'hidden'> & { isEstimate: number; hidden: number };
 
@@ -9,12 +9,16 @@ const SELECT_FOODS = `SELECT id, source, name, brand, type, kcalPer100g, barcode
   servingGrams, servingUnit, hidden, updatedAt FROM foods`;
 const OWNER_FOODS_FIRST = "source = 'builtin'";
 const IS_REFERENCED = 'EXISTS (SELECT 1 FROM meals WHERE foodId = foods.id)';
+// Unlike LIKE, instr has no wildcard characters.
+const TEXT_CONTAINS = '(instr(searchText, ?) > 0)';
+const UNSPACED_BRAND_CONTAINS = "instr(lower(replace(replace(brand, ' ', ''), '-', '')), ?) > 0";
+const MATCHES_TERM = `(${TEXT_CONTAINS} OR ${UNSPACED_BRAND_CONTAINS} OR type = ?)`;
 
 const MAX_SEARCH_RESULT_COUNT = 60;
 /** Keeps the statement for a long pasted text below SQLite's expression depth limit. */
 const MAX_SEARCH_TERM_COUNT = 20;
 
-async function selectFoods(reader: Reader, clauses: string, params: string[] = []): Promise<Food[]> {
+async function selectFoods(reader: Reader, clauses: string, params: (string | null)[] = []): Promise<Food[]> {
   const rows = await reader.getAll<FoodRow>(`${SELECT_FOODS} ${clauses}`, params);
   return rows.map((row) => ({ ...row, isEstimate: row.isEstimate === 1, hidden: row.hidden === 1 }));
 }
@@ -30,22 +34,21 @@ export async function getFood(reader: Reader, id: string): Promise<Food | null> 
 }
 
 /**
- * Returns the visible foods that contain every term of `text`, or none for a blank `text`. The owner's foods
- * rank first. A term scores 2 as a whole word and 1 as a prefix, and the shorter name wins a tie.
+ * Returns the visible foods that match every required term of `text`, or none for a blank `text`. The owner's
+ * foods rank first. A term scores 2 as a whole word and 1 as a prefix, and the shorter name wins a tie.
  */
 export async function searchFoods(reader: Reader, text: string): Promise<Food[]> {
   const terms = splitSearchTerms(text).slice(0, MAX_SEARCH_TERM_COUNT);
   if (terms.length === 0) return [];
+  const requiredTerms = listRequiredTerms(terms);
   const scoredPatterns = terms.flatMap((term) => [` ${term}`, ` ${term} `]);
-  // Unlike LIKE, instr has no wildcard characters.
-  const containsParam = '(instr(searchText, ?) > 0)';
   return selectFoods(
     reader,
-    `WHERE NOT hidden AND ${terms.map(() => containsParam).join(' AND ')}
-     ORDER BY ${OWNER_FOODS_FIRST}, ${scoredPatterns.map(() => containsParam).join(' + ')} DESC,
+    `WHERE NOT hidden AND ${requiredTerms.map(() => MATCHES_TERM).join(' AND ')}
+     ORDER BY ${OWNER_FOODS_FIRST}, ${scoredPatterns.map(() => TEXT_CONTAINS).join(' + ')} DESC,
        length(name), searchText
      LIMIT ${MAX_SEARCH_RESULT_COUNT}`,
-    [...terms, ...scoredPatterns],
+    [...requiredTerms.flatMap((term) => [term, term, findTypeBySynonym(term)]), ...scoredPatterns],
   );
 }
 

@@ -8,7 +8,7 @@ describe('splitSearchTerms', () => {
     ["Hill's", ['hills']],
     ['Hill’s c/d', ['hills', 'cd']],
     ['Grain-Free (Beef, Liver)', ['grain', 'free', 'beef', 'liver']],
-    ['N&D Boar & Apple', ['n&d', 'boar', 'and', 'apple']],
+    ['N&D Boar & Apple', ['n', 'and', 'd', 'boar', 'and', 'apple']],
     ['Fjærkre Süß', ['fjaerkre', 'suss']],
     ['Sterilized', ['sterilised']],
     ['95% a_b', ['95%', 'a_b']],
