@@ -66,6 +66,11 @@ describe('Log meal', () => {
     expect((await selectMeals(app))[1]).toMatchObject({ date: '2027-01-11', time: '00:01' });
   });
 
+  test('shows the brand and type of a recent food', async () => {
+    await renderWithMeals('/log-meal', [{ food: { id: 'fancy-feast-grilled-chicken-in-gravy-wet' } }]);
+    expect(screen.getByText('Fancy Feast · Wet')).toBeOnTheScreen();
+  });
+
   test('offers typical foods as estimates before the first meal', async () => {
     await renderWithMeals('/log-meal');
     expect(screen.getByRole('button', { name: /Typical dry food/ })).toHaveTextContent(/estimate/);

@@ -17,8 +17,12 @@ export function describeMealDay(catName: string, date: LocalDate, today: LocalDa
   return `For ${catName} · ${formatDayLabel(date, today)}`;
 }
 
+/** "Purina ONE · Dry". One name can exist in two types. */
+export function describeBrandAndType({ brand, type }: Food): string {
+  return [brand, FOOD_TYPE_LABELS[type]].filter(Boolean).join(' · ');
+}
+
 /** "Purina ONE · Dry · 360 kcal/100 g", with "(estimate)" unless the figure is from a label. */
-export function describeFood({ brand, type, kcalPer100g, isEstimate }: Food): string {
-  const energy = `${kcalPer100g} kcal/100 g${isEstimate ? ' (estimate)' : ''}`;
-  return [brand, FOOD_TYPE_LABELS[type], energy].filter(Boolean).join(' · ');
+export function describeFood(food: Food): string {
+  return `${describeBrandAndType(food)} · ${food.kcalPer100g} kcal/100 g${food.isEstimate ? ' (estimate)' : ''}`;
 }

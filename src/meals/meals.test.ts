@@ -130,6 +130,18 @@ describe('listRecentFoods', () => {
     expect(await readRecentFoods()).toEqual([['Fish bites', 2]]);
   });
 
+  test.each([
+    [{}, []],
+    [{ name: 'Other' }, [['House kibble', 30]]],
+    [{ brand: 'Other' }, [['House kibble', 30]]],
+    [{ type: 'wet' as const }, [['House kibble', 30]]],
+  ])('for a built-in food whose copy differs by %j lists %j', async (changes, expected) => {
+    const { context, readRecentFoods } = await createFixture([{}]);
+    await storeFood(context, { ...KIBBLE, source: 'builtin' });
+    await storeFood(context, { ...KIBBLE, id: 'copy', kcalPer100g: 300, ...changes });
+    expect(await readRecentFoods()).toEqual(expected);
+  });
+
   test('excludes the meals of other cats', async () => {
     const { context, readRecentFoods } = await createFixture([{}]);
     const otherCat = await seedCat(context, { name: 'Pixel' });

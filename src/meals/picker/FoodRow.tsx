@@ -3,11 +3,11 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListRow } from '../../components/ListRow';
-import { FOOD_TYPE_LABELS, type Food } from '../../foods/food';
+import type { Food } from '../../foods/food';
 import { getAmountHref, type MealParams } from '../../foods/mealParams';
 import { useIsLargeText } from '../../theme/useIsLargeText';
 import { calculateKcal } from '../meal';
-import { describeFood, formatGrams, formatKcal } from '../mealText';
+import { describeBrandAndType, describeFood, formatGrams, formatKcal } from '../mealText';
 
 function LastAmount({ food, grams }: { food: Food; grams: number }) {
   const isLargeText = useIsLargeText();
@@ -35,7 +35,7 @@ export function FoodRow({ food, mealParams, lastGrams }: Props) {
   return (
     <ListRow
       title={food.name}
-      subtitle={lastGrams ? (food.brand ?? FOOD_TYPE_LABELS[food.type]) : describeFood(food)}
+      subtitle={lastGrams ? describeBrandAndType(food) : describeFood(food)}
       value={lastGrams && <LastAmount food={food} grams={lastGrams} />}
       hasChevron
       onPress={openAmountStep}

@@ -1,18 +1,28 @@
 import type { Reader } from '../../database/statements';
 import { FOOD_TYPES, type Food } from '../../foods/food';
-import { getFood } from '../../foods/foodRepository';
+import { getFood, listOwnerFoods } from '../../foods/foodRepository';
 import { listLastAmounts } from '../mealRepository';
 
 type RecentFood = { food: Food; lastGrams: number };
 
 const MAX_RECENT_FOOD_COUNT = 12;
 
-/** Lists the foods of the cat's latest meals, newest first, without those that the owner has deleted. */
+function hasCorrectedCopy({ source, name, brand, type }: Food, ownerFoods: readonly Food[]): boolean {
+  return (
+    source === 'builtin' &&
+    ownerFoods.some((copy) => copy.name === name && copy.brand === brand && copy.type === type)
+  );
+}
+
+/** Lists the foods of the cat's latest meals, newest first, without those that the owner deleted or corrected. */
 export async function listRecentFoods(reader: Reader, catId: string): Promise<RecentFood[]> {
+  const ownerFoods = await listOwnerFoods(reader);
   const recentFoods: RecentFood[] = [];
   for (const { foodId, grams } of await listLastAmounts(reader, catId)) {
     const food = await getFood(reader, foodId);
-    if (food && !food.hidden) recentFoods.push({ food, lastGrams: grams });
+    if (food && !food.hidden && !hasCorrectedCopy(food, ownerFoods)) {
+      recentFoods.push({ food, lastGrams: grams });
+    }
     if (recentFoods.length === MAX_RECENT_FOOD_COUNT) break;
   }
   return recentFoods;
