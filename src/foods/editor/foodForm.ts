@@ -94,17 +94,21 @@ function parseServingGrams(values: FoodFormValues, context: z.RefinementCtx): nu
   return getServingGrams(values) ?? rejectField(context, 'servingGrams', message);
 }
 
+/** A serving weight typed in ounces also puts the density out of range, so the message names both fields. */
+function describeEnergyRange(values: FoodFormValues, factor: number): string {
+  const min = Math.ceil(KCAL_PER_100G_RANGE.min / factor);
+  const max = Math.floor(KCAL_PER_100G_RANGE.max / factor);
+  const range = `${min} to ${max} ${getEnergyUnitLabels(values)[values.energyUnit]}`;
+  if (values.energyUnit !== 'kcalPerServing') return `Enter a number from ${range}.`;
+  return `Enter a number from ${range}, or check that the ${getServingUnit(values)}’s weight is in grams (3 oz is 85 g).`;
+}
+
 function parseKcalPer100g(values: FoodFormValues, context: z.RefinementCtx): number {
   const kcalPer100g = getKcalPer100g(values);
   if (kcalPer100g !== null) return kcalPer100g;
 
   const factor = getEnergyFactor(values.energyUnit, getServingGrams(values));
-  if (factor !== null) {
-    const min = Math.ceil(KCAL_PER_100G_RANGE.min / factor);
-    const max = Math.floor(KCAL_PER_100G_RANGE.max / factor);
-    const unitLabel = getEnergyUnitLabels(values)[values.energyUnit];
-    return rejectField(context, 'energy', `Enter a number from ${min} to ${max} ${unitLabel}.`);
-  }
+  if (factor !== null) return rejectField(context, 'energy', describeEnergyRange(values, factor));
   // parseServingGrams has rejected the weight, without which the range of `energy` is unknown.
   const isNumber = parseEnergy(values.energy, values.energyUnit) !== null;
   return isNumber ? z.NEVER : rejectField(context, 'energy', 'Enter the number on the label.');
