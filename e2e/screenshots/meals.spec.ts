@@ -24,6 +24,8 @@ test('Today', async ({ app }) => {
   await captureScreen(app, 'today-earlier-day');
   await app.press(/^Day: /);
   await app.page.getByLabel('Day picker').fill('2026-03-04');
+  await captureScreen(app, 'today-day-picker', { isBrief: true });
+  await app.press('Done');
   await captureScreen(app, 'today-not-logged', { isBrief: true });
 });
 

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
@@ -12,6 +13,9 @@ import { useIsLargeText } from '../theme/useIsLargeText';
 import { formatDayLabel, formatShortDate } from '../utils/dateFormat';
 import { shiftDays, type LocalDate } from '../utils/localDate';
 
+/** An inline picker needs a Done button: it cannot close on a change, because a new month is a change too. */
+const IS_PICKER_INLINE = Platform.OS !== 'android';
+
 type Props = { date: LocalDate; minimumDate: LocalDate; today: LocalDate; onChange(date: LocalDate): void };
 
 /** Continues the tinted header. It steps one day at a time, or opens the system's date picker. */
@@ -21,6 +25,7 @@ export function DateToolbar({ date, minimumDate, today, onChange }: Props) {
   const isLargeText = useIsLargeText();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const label = formatDayLabel(date, today);
+  const closePicker = () => setIsPickerOpen(false);
 
   function changeDate(nextDate: LocalDate) {
     if (nextDate >= minimumDate && nextDate <= today) onChange(nextDate);
@@ -63,9 +68,10 @@ export function DateToolbar({ date, minimumDate, today, onChange }: Props) {
           minimumDate={minimumDate}
           maximumDate={today}
           onChange={changeDate}
-          onClose={() => setIsPickerOpen(false)}
+          onClose={closePicker}
         />
       )}
+      {isPickerOpen && IS_PICKER_INLINE && <Button variant="secondary" label="Done" onPress={closePicker} />}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { seedMeals, TREAT } from '../../test/mealFixtures';
 import {
@@ -85,6 +86,21 @@ describe('the date toolbar', () => {
     expect(screen.getByLabelText('Day: Fri, Dec 25, 2026')).toBeOnTheScreen();
     expect(screen.getByText('Not logged')).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'ios') {
+    test('closes the inline picker with Done', async () => {
+      await renderToday();
+      await pressControl(/^Day: /);
+      await pressControl('Done');
+      expect(screen.queryByLabelText('Day picker')).toBeNull();
+    });
+  } else {
+    test('adds no Done button to the picker dialog', async () => {
+      await renderToday();
+      await pressControl(/^Day: /);
+      expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
+    });
+  }
 
   test('returns to today in one tap', async () => {
     await renderToday();
