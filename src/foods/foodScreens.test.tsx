@@ -1,4 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
+import { fireEvent, within } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
 import { buildFood, insertMealOfFood } from '../../test/foodFixtures';
@@ -51,6 +51,15 @@ describe('a new food', () => {
     expect(await selectOwnerFoods(app)).toMatchObject([
       { source: 'custom', type: 'wet', kcalPer100g: 91.8, servingGrams: 85, servingUnit: 'can' },
     ]);
+  });
+
+  test('shows its density in a live region', async () => {
+    await renderApp({ url: '/food-editor' });
+
+    await fillForm();
+
+    const [liveRegion] = screen.UNSAFE_getAllByProps({ accessible: true, 'aria-live': 'polite' });
+    expect(within(liveRegion).getByText('360 kcal/100 g')).toBeOnTheScreen();
   });
 
   test('continues to the amount step while a meal is being logged', async () => {

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { closeScreen } from '../../components/closeScreen';
@@ -69,9 +70,11 @@ export function FoodEditor({ mode, food, onSaved }: Props) {
       form={form}
       summary={
         energySummary && (
-          <AppText isCentered isNumeric variant="control" color="primary" aria-live="polite">
-            {energySummary}
-          </AppText>
+          <View accessible aria-live="polite">
+            <AppText isCentered isNumeric variant="control" color="primary">
+              {energySummary}
+            </AppText>
+          </View>
         )
       }
       onSave={saveFood}
