@@ -1,19 +1,10 @@
-import { z } from 'zod';
-
 import { describeUnusualTarget } from '../calories/targetWording';
 import type { Cat } from '../cats/cat';
 import { Notice } from '../components/Notice';
 import { useRunAction } from '../components/useRunAction';
-import type { Preference } from '../preferences/preferences';
 import { usePreference } from '../preferences/usePreference';
 import { useServices } from '../services/ServicesContext';
-
-/** The dismissed warning by cat id. It does not name the figure, so a new weigh-in does not bring it back. */
-const DISMISSED_TARGET_WARNINGS: Preference<Record<string, string>> = {
-  key: 'dismissedTargetWarnings',
-  schema: z.record(z.string()),
-  defaultValue: {},
-};
+import { DISMISSED_TARGET_WARNINGS } from './dismissedTargetWarnings';
 
 /** Warns about a low or high target until it is dismissed. The Daily target sheet always shows the warning. */
 export function UnusualTargetNotice({ cat, kcalTarget }: { cat: Cat; kcalTarget: number }) {
