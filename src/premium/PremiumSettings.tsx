@@ -14,21 +14,21 @@ import { useUpgradeAction } from './useUpgradeAction';
 function describeStatus(entitlement: Entitlement, isFreeReportUsed: boolean) {
   const { premium, productId } = entitlement;
   if (premium) {
-    const terms = productId === 'lifetime' ? 'Nothing renews.' : 'Manage or cancel it in your store account.';
+    const terms = productId === 'lifetime' ? 'nothing renews' : 'managed in your store account';
     return {
       title: 'Premium is active',
-      subtitle: productId && `${PLAN_LABELS[productId].name} plan. ${terms}`,
+      subtitle: productId && `${PLAN_LABELS[productId].name} plan, ${terms}`,
     };
   }
   if (hasLapsed(entitlement)) {
     return {
       title: 'Premium has ended',
-      subtitle: 'Extra cats are read-only and body condition photos are hidden. Nothing has been deleted.',
+      subtitle: 'Extra cats are read-only and body condition photos are hidden, but nothing has been deleted',
     };
   }
   return {
     title: 'Free version',
-    subtitle: isFreeReportUsed ? 'One cat. Your free report has been used.' : 'One cat and one vet report.',
+    subtitle: isFreeReportUsed ? 'One cat, free vet report used' : 'One cat and one vet report',
   };
 }
 

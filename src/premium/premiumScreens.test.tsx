@@ -241,7 +241,7 @@ test('a link to the editor of an archived cat offers to unarchive it', async () 
 describe('Settings', () => {
   test('names the active plan', async () => {
     await renderApp({ url: '/settings', isPremium: true });
-    expectText('Lifetime plan. Nothing renews.');
+    expectText('Lifetime plan, nothing renews');
   });
 
   test('says that premium has ended', async () => {
