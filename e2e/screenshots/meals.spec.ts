@@ -41,6 +41,27 @@ test('Today for a new cat with a low target, and for a read-only cat', async ({ 
   await captureScreen(app, 'today-read-only', { isBrief: true });
 });
 
+test('Today while loading', async ({ app }) => {
+  await app.loadScenario('diet');
+  await app.press('Previous day');
+  await app.expectText('Back to today');
+  // A read that never resolves blocks the database queue.
+  await app.page.evaluate(() => void tabbyweight.services.database.read(() => new Promise(() => undefined)));
+  await app.press('Back to today');
+  await captureScreen(app, 'today-loading');
+});
+
+test('Today after a failed read', async ({ app }) => {
+  await app.loadScenario('diet');
+  await app.press('Previous day');
+  await app.page.evaluate(() =>
+    tabbyweight.services.database.write((transaction) => transaction.run('DROP TABLE meals')),
+  );
+  await app.press('Back to today');
+  await app.expectText('This could not be loaded');
+  await captureScreen(app, 'today-error');
+});
+
 test('Log meal for the first time', async ({ app }) => {
   await app.seedCat();
   await app.press('Log meal');

@@ -32,6 +32,17 @@ test('The paywall and a purchase', async ({ app }) => {
   await captureScreen(app, 'paywall-success');
 });
 
+test('The paywall after a purchase that could not be saved', async ({ app }) => {
+  await app.seedCat();
+  await app.navigate('/paywall');
+  await app.page.evaluate(() => {
+    tabbyweight.services.preferences.set = () => Promise.reject(new Error('The storage is full.'));
+  });
+  await app.press('Continue');
+  await app.expectText('Your purchase is safe');
+  await captureScreen(app, 'paywall-not-saved');
+});
+
 test('The paywall without prices', async ({ app }) => {
   await app.seedCat();
   await setStoreMode(app, 'hang');
