@@ -17,7 +17,7 @@ function createIntakes(kcalValues) {
 }
 
 async function loadCompliance(context, cat, period = { from: '2026-12-31', to: TODAY }) {
-  const data = await context.database.read((reader) => loadReportData(reader, cat, period, TODAY));
+  const data = await loadReportData(context.database, cat, period, TODAY);
   return data.compliance;
 }
 
@@ -96,7 +96,11 @@ describe('compliance from stored meals', () => {
   test('today is left out', async () => {
     const context = await createTestContext();
     const cat = await seedCat(context);
-    await seedMeals(context, cat.id, [{ daysAgo: 0, kcal: 80 }]);
+    await seedMeals(
+      context,
+      cat.id,
+      [20, 0].map((daysAgo) => ({ daysAgo, kcal: 80 })),
+    );
 
     expect(await loadCompliance(context, cat)).toEqual({
       dayCounts: { under: 0, within: 0, over: 0, notLogged: 10 },
@@ -104,9 +108,22 @@ describe('compliance from stored meals', () => {
     });
   });
 
-  test('a period of only today has no days', async () => {
+  test('the days before the first meal are left out', async () => {
     const context = await createTestContext();
     const cat = await seedCat(context);
+    await seedMeals(context, cat.id, [{ daysAgo: 3, kcal: 240 }]);
+
+    expect((await loadCompliance(context, cat)).dayCounts).toEqual({
+      under: 0,
+      within: 1,
+      over: 0,
+      notLogged: 2,
+    });
+  });
+
+  test('a period of only today has no days', async () => {
+    const context = await createTestContext();
+    const cat = await seedCat(context, { mealDayCount: 5 });
 
     const { dayCounts } = await loadCompliance(context, cat, { from: TODAY, to: TODAY });
 

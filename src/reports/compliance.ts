@@ -11,9 +11,14 @@ export type Compliance = {
   logged: { dayCount: number; withinPercent: number; meanKcal: number; meanTargetKcal: number } | null;
 };
 
-/** Leaves out today, which is unfinished. A period of only today becomes empty: `to` precedes `from`. */
-export function getFinishedDays({ from, to }: DateWindow, today: LocalDate): DateWindow {
-  return { from, to: to < today ? to : shiftDays(today, -1) };
+/** Leaves out the days before the first meal, and today, which is unfinished. If none remain, `to` precedes `from`. */
+export function getCountedDays(
+  { from, to }: DateWindow,
+  firstMealDate: LocalDate | null,
+  today: LocalDate,
+): DateWindow {
+  const startDate = firstMealDate ?? today;
+  return { from: from > startDate ? from : startDate, to: to < today ? to : shiftDays(today, -1) };
 }
 
 /** Rounds to a whole percentage, but to 0 or 100 only if that is exact. */

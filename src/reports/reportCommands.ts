@@ -48,7 +48,7 @@ export async function generateReport(
   const now = clock.now();
   const today = toLocalDate(now);
   const paperSize = choosePaperSize(locale.regionCode);
-  const data = await database.read((reader) => loadReportData(reader, cat, period, today));
+  const data = await loadReportData(database, cat, period, today);
   const html = buildReportHtml(data, {
     note,
     paperSize,

@@ -2,16 +2,14 @@ import { getDailyTarget, type DailyTarget } from '../calories/targetRepository';
 import type { Cat } from '../cats/cat';
 import { listGoalChanges, type GoalChange } from '../cats/catRepository';
 import type { DateWindow } from '../charts/timeAxis';
+import type { Database } from '../database/database';
 import type { Reader } from '../database/statements';
 import type { Food } from '../foods/food';
-import { shiftDays, type LocalDate } from '../utils/localDate';
+import type { LocalDate } from '../utils/localDate';
 import type { Reading } from '../weight/reading';
-import { toReadings } from '../weight/weightHistory';
-import { getLatestWeightEntry } from '../weight/weightRepository';
-import { calculateCompliance, getFinishedDays, type Compliance, type DailyIntake } from './compliance';
-
-/** Weigh-ins of this many days before the period anchor the trend. The limit keeps the cost independent of older history. */
-const TREND_LEAD_IN_DAYS = 183;
+import type { Trend } from '../weight/trend';
+import { getSharedWeightHistory } from '../weight/weightHistoryStore';
+import { calculateCompliance, getCountedDays, type Compliance, type DailyIntake } from './compliance';
 
 const IN_WINDOW = 'catId = ? AND date BETWEEN ? AND ?';
 const NEWEST_FIRST = 'ORDER BY date DESC, createdAt DESC, rowid DESC';
@@ -23,8 +21,9 @@ export type ReportData = {
   cat: Cat;
   period: DateWindow;
   today: LocalDate;
-  /** From the lead-in to the end of the period. */
+  /** The whole history and its trend, as the Weight tab shows them. */
   readings: Reading[];
+  trend: Trend;
   /** The weigh-in that the current plan is based on. It can be outside the period. */
   latestReading: Reading;
   goalChanges: GoalChange[];
@@ -32,6 +31,8 @@ export type ReportData = {
   scores: ReportScore[];
   /** The newest score before the period. */
   earlierScore: ReportScore | null;
+  /** The date of the cat's first meal, in or outside the period. */
+  firstMealDate: LocalDate | null;
   compliance: Compliance;
   /** The foods of the days that `compliance` counts, most calories first. */
   foods: FoodTotal[];
@@ -61,35 +62,44 @@ function listFoodTotals(reader: Reader, catId: string, { from, to }: DateWindow)
   );
 }
 
+async function getFirstMealDate(reader: Reader, catId: string): Promise<LocalDate | null> {
+  const row = await reader.getFirst<{ date: LocalDate | null }>(
+    'SELECT min(date) AS date FROM meals WHERE catId = ?',
+    [catId],
+  );
+  return row?.date ?? null;
+}
+
+async function loadPeriodRecords(reader: Reader, catId: string, period: DateWindow, today: LocalDate) {
+  const firstMealDate = await getFirstMealDate(reader, catId);
+  const countedDays = getCountedDays(period, firstMealDate, today);
+  const scores = await reader.getAll<ReportScore>(
+    `SELECT date, score FROM bcsEntries WHERE ${IN_WINDOW} ${NEWEST_FIRST}`,
+    [catId, period.from, period.to],
+  );
+  return {
+    goalChanges: await listGoalChanges(reader, catId),
+    scores: scores.reverse(),
+    earlierScore: await reader.getFirst<ReportScore>(
+      `SELECT date, score FROM bcsEntries WHERE catId = ? AND date < ? ${NEWEST_FIRST} LIMIT 1`,
+      [catId, period.from],
+    ),
+    firstMealDate,
+    compliance: await loadCompliance(reader, catId, countedDays),
+    foods: await listFoodTotals(reader, catId, countedDays),
+  };
+}
+
 /** Loads everything on the page with at most ten queries, whatever the length of `period`. */
 export async function loadReportData(
-  reader: Reader,
+  database: Database,
   cat: Cat,
   period: DateWindow,
   today: LocalDate,
 ): Promise<ReportData> {
-  const finishedDays = getFinishedDays(period, today);
-  const weighIns = await reader.getAll<Reading>(
-    `SELECT date, weightKg FROM weightEntries WHERE ${IN_WINDOW} ${NEWEST_FIRST}`,
-    [cat.id, shiftDays(period.from, -TREND_LEAD_IN_DAYS), period.to],
-  );
-  const scores = await reader.getAll<ReportScore>(
-    `SELECT date, score FROM bcsEntries WHERE ${IN_WINDOW} ${NEWEST_FIRST}`,
-    [cat.id, period.from, period.to],
-  );
-  return {
-    cat,
-    period,
-    today,
-    readings: toReadings(weighIns),
-    latestReading: await getLatestWeightEntry(reader, cat.id),
-    goalChanges: await listGoalChanges(reader, cat.id),
-    scores: scores.reverse(),
-    earlierScore: await reader.getFirst(
-      `SELECT date, score FROM bcsEntries WHERE catId = ? AND date < ? ${NEWEST_FIRST} LIMIT 1`,
-      [cat.id, period.from],
-    ),
-    compliance: await loadCompliance(reader, cat.id, finishedDays),
-    foods: await listFoodTotals(reader, cat.id, finishedDays),
-  };
+  const { readings, trend } = await getSharedWeightHistory(database, cat.id);
+  const latestReading = readings.at(-1);
+  if (!latestReading) throw new Error(`No weight entry has catId ${cat.id}.`);
+  const records = await database.read((reader) => loadPeriodRecords(reader, cat.id, period, today));
+  return { cat, period, today, readings, trend, latestReading, ...records };
 }

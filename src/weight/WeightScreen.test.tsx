@@ -127,6 +127,12 @@ describe('the chart', () => {
     expect(screen.getByRole('radio', { name: '1Y, past year' })).toBeChecked();
   });
 
+  it('says what the pace needs when weigh-ins are months apart', async () => {
+    await renderWeightTab({ weighIns: toWeighIns([4, 4, 4, 4], 91) });
+
+    expect(screen.getByText('Pace needs 3 weigh-ins, 1–8 weeks apart')).toBeOnTheScreen();
+  });
+
   it('shows the figures of a diet', async () => {
     const weighIns = toWeighIns(listCompoundedWeights(7.5, -1, 27));
     await renderWeightTab({ goal: 'lose', targetWeightKg: 5, weighIns });
@@ -147,6 +153,17 @@ describe('the cost of the chart', () => {
     await chooseOption('All, all time');
 
     expect(estimateTrend).toHaveBeenCalledTimes(1);
+  });
+
+  it('reuses the trend for the vet report', async () => {
+    await renderWeightTab(SHORT_HISTORY);
+    const estimateTrend = jest.spyOn(trend, 'estimateTrend');
+    await openTab('Reports');
+
+    await pressControl('Generate report');
+
+    expect(screen.getByLabelText('Report for Miso')).toHaveTextContent(/End.*4\.1 kg/s);
+    expect(estimateTrend).not.toHaveBeenCalled();
   });
 
   it('builds no geometry while scrubbing', async () => {

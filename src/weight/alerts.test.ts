@@ -1,5 +1,5 @@
 import { shiftDays } from '../utils/localDate';
-import { detectRapidLoss, detectWeightDrift } from './alerts';
+import { detectRapidLoss, detectWeightDrift, findPastRapidLoss } from './alerts';
 import { estimateTrend } from './trend';
 
 const START_DATE = '2025-01-06';
@@ -62,6 +62,37 @@ describe('detectRapidLoss', () => {
     const trend = { points: [], weeklyChangePercent: -3, isPaceSignificant: true };
 
     expect(detectRapidLoss(createReadings([5, 4.85]), trend)?.isConfirmedByTrend).toBe(true);
+  });
+});
+
+describe('findPastRapidLoss', () => {
+  const ENDED_LOSS = [5, 5, 5, 5, 4.8, 4.5, 4.3, 4.3, 4.3];
+  const findLoss = (weightsKg, window = {}) => {
+    const readings = createReadings(weightsKg);
+    return findPastRapidLoss(readings, estimateTrend(readings), {
+      from: START_DATE,
+      to: '2026-01-01',
+      ...window,
+    });
+  };
+
+  it('reports the fastest week with its date', () => {
+    expect(findLoss(ENDED_LOSS)).toEqual({ weeklyLossPercent: 6.25, date: '2025-02-10' });
+  });
+
+  it.each([[{ to: '2025-02-02' }], [{ from: '2025-02-18' }]])(
+    'ignores a loss outside the window %j',
+    (window) => {
+      expect(findLoss(ENDED_LOSS, window)).toBeNull();
+    },
+  );
+
+  it.each([
+    ['one low reading', [5, 5, 5, 5, 4.6, 5, 5, 5]],
+    ['a diet of 1.5% a week', createRamp(6, 0.985, 12)],
+    ['a loss at the latest reading', [5, 4.8]],
+  ])('ignores %s', (_, weightsKg) => {
+    expect(findLoss(weightsKg)).toBeNull();
   });
 });
 

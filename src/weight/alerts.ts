@@ -1,14 +1,18 @@
 import { clampValue } from '../charts/plot';
+import { findFirstIndex } from '../charts/series';
+import type { DateWindow } from '../charts/timeAxis';
 import { countDaysBetween, shiftDays, toDayIndex, type LocalDate } from '../utils/localDate';
 import { toGrams } from '../utils/units';
 import type { Reading } from './reading';
-import { estimateTrend, MAX_GAP_DAYS, type Trend, type TrendPoint } from './trend';
+import { calculateWeeklyPercent, estimateTrend, MAX_GAP_DAYS, type Trend, type TrendPoint } from './trend';
 
 export type RapidLoss = {
   /** Positive. */
   weeklyLossPercent: number;
   isConfirmedByTrend: boolean;
 };
+
+export type PastRapidLoss = { weeklyLossPercent: number; date: LocalDate };
 
 export type WeightDrift = {
   direction: 'gain' | 'loss';
@@ -21,7 +25,7 @@ export type WeightDrift = {
 type WindowMean = { dayIndex: number; grams: number };
 
 const DAYS_PER_WEEK = 7;
-const MAX_WEEKLY_LOSS_PERCENT = 2;
+export const MAX_WEEKLY_LOSS_PERCENT = 2;
 const SUDDEN_DROP_PERCENT = 10;
 /** The trend lags the onset of a loss, so half the limit confirms it. */
 const CONFIRMING_WEEKLY_LOSS_PERCENT = MAX_WEEKLY_LOSS_PERCENT / 2;
@@ -39,13 +43,41 @@ const CORROBORATING_PERCENT = 3;
 /** Detects a loss of more than 2% a week. `trend` is that of `readings`; it is estimated if omitted. */
 export function detectRapidLoss(readings: readonly Reading[], trend?: Trend): RapidLoss | null {
   if (readings.length < 2) return null;
-  const weeklyLossPercent = Math.max(measureWindowLoss(readings), measureSuddenDrop(readings));
+  const weeklyLossPercent = measureLossAt(readings, readings.length - 1);
   if (weeklyLossPercent <= MAX_WEEKLY_LOSS_PERCENT) return null;
 
   const { weeklyChangePercent, isPaceSignificant } = trend ?? estimateTrend(readings);
   const isConfirmedByTrend =
     isPaceSignificant && (weeklyChangePercent ?? 0) <= -CONFIRMING_WEEKLY_LOSS_PERCENT;
   return { weeklyLossPercent, isConfirmedByTrend };
+}
+
+/**
+ * Finds the fastest rapid loss that ends in `window`, before the latest reading, in time linear in `window`.
+ * The trend must confirm it, because any long history has drops that are only noise.
+ */
+export function findPastRapidLoss(
+  readings: readonly Reading[],
+  { points }: Trend,
+  window: DateWindow,
+): PastRapidLoss | null {
+  const startIndex = Math.max(
+    1,
+    findFirstIndex(readings, ({ date }) => date >= window.from),
+  );
+  const endIndex = Math.min(
+    readings.length - 1,
+    findFirstIndex(readings, ({ date }) => date > window.to),
+  );
+  let fastestLoss: PastRapidLoss | null = null;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    const point = points[index]!;
+    if (calculateWeeklyPercent(points[index - 1]!, point) > -CONFIRMING_WEEKLY_LOSS_PERCENT) continue;
+    const weeklyLossPercent = measureLossAt(readings, index);
+    if (weeklyLossPercent > (fastestLoss?.weeklyLossPercent ?? MAX_WEEKLY_LOSS_PERCENT))
+      fastestLoss = { weeklyLossPercent, date: point.date };
+  }
+  return fastestLoss;
 }
 
 /** Detects a trend that moved 4% within six months. `trend` is that of `readings`; it is estimated if omitted. */
@@ -127,20 +159,26 @@ function measureWeeklyLoss(earlierReadings: readonly Reading[], laterReadings: r
   return toWeeklyRate(-calculateChangePercent(earlier.grams, later.grams), later.dayIndex - earlier.dayIndex);
 }
 
-/** Weekly loss from the previous 7-day window to the latest, or from the first reading with under a week of history. */
-function measureWindowLoss(readings: readonly Reading[]): number {
-  const latestWindow = getWindow(readings, readings.length - 1, DAYS_PER_WEEK);
-  const previousIndex = readings.length - latestWindow.length - 1;
-  if (previousIndex < 0) return measureWeeklyLoss(readings.slice(0, 1), readings.slice(-1));
-  return measureWeeklyLoss(getWindow(readings, previousIndex, DAYS_PER_WEEK), latestWindow);
+/** Weekly loss from the previous 7-day window to the one that ends at `index`, or from the first reading if there is none. */
+function measureWindowLoss(readings: readonly Reading[], index: number): number {
+  const laterWindow = getWindow(readings, index, DAYS_PER_WEEK);
+  const previousIndex = index - laterWindow.length;
+  if (previousIndex < 0) return measureWeeklyLoss([readings[0]!], [readings[index]!]);
+  return measureWeeklyLoss(getWindow(readings, previousIndex, DAYS_PER_WEEK), laterWindow);
 }
 
-/** Weekly loss between the last two readings if the drop exceeds `SUDDEN_DROP_PERCENT`, otherwise 0. */
-function measureSuddenDrop(readings: readonly Reading[]): number {
-  const previous = readings[readings.length - 2]!;
-  const latest = readings[readings.length - 1]!;
-  const dropPercent = -calculateChangePercent(toGrams(previous.weightKg), toGrams(latest.weightKg));
+/** Weekly loss between two readings if the drop exceeds `SUDDEN_DROP_PERCENT`, otherwise 0. */
+function measureSuddenDrop(earlier: Reading, later: Reading): number {
+  const dropPercent = -calculateChangePercent(toGrams(earlier.weightKg), toGrams(later.weightKg));
   return dropPercent > SUDDEN_DROP_PERCENT
-    ? toWeeklyRate(dropPercent, countDaysBetween(previous.date, latest.date))
+    ? toWeeklyRate(dropPercent, countDaysBetween(earlier.date, later.date))
     : 0;
+}
+
+/** Weekly loss in percent at the reading at `index`, which is at least 1. */
+function measureLossAt(readings: readonly Reading[], index: number): number {
+  return Math.max(
+    measureWindowLoss(readings, index),
+    measureSuddenDrop(readings[index - 1]!, readings[index]!),
+  );
 }

@@ -23,7 +23,7 @@ const Z_SCORE_95 = 1.96;
 /** A spline through contradictory readings overshoots; points stay within this factor of the extreme readings. */
 const MAX_OVERSHOOT_RATIO = 1.25;
 const MIN_PACE_READING_COUNT = 3;
-const MIN_PACE_SPAN_DAYS = 14;
+export const MIN_PACE_SPAN_DAYS = 14;
 /** With fewer readings, an outlier cannot be told from a change. */
 const MIN_ROBUST_READING_COUNT = 4;
 
@@ -39,6 +39,11 @@ export function estimateTrend(readings: readonly Reading[]): Trend {
     weeklyChangePercent: 100 * Math.expm1(7 * fit.finalSlope),
     isPaceSignificant: Math.abs(fit.finalSlope) > Z_SCORE_95 * Math.sqrt(fit.finalSlopeVariance),
   };
+}
+
+/** Returns the trend's mean change from `start` to the later `end`, in percent a week, compounded. */
+export function calculateWeeklyPercent(start: TrendPoint, end: TrendPoint): number {
+  return 100 * ((end.trendKg / start.trendKg) ** (7 / countDaysBetween(start.date, end.date)) - 1);
 }
 
 function createPoints(readings: readonly Reading[], { levels, levelVariances }: Fit): TrendPoint[] {

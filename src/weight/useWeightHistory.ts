@@ -1,77 +1,10 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Database } from '../database/database';
-import type { QueryState } from '../database/useQuery';
 import { useServices } from '../services/ServicesContext';
-import { createEmitter, type Unsubscribe } from '../utils/emitter';
-import { loadWeightHistory, type WeightHistory } from './weightHistory';
-
-type HistoryState = QueryState<WeightHistory>;
-type HistoryStore = { subscribe(listener: () => void): Unsubscribe; getState(): HistoryState };
-
-const LOADING: HistoryState = { status: 'loading' };
-const storesByDatabase = new WeakMap<Database, Map<string, HistoryStore>>();
-
-/** Watches the history of `catId` for as long as the store has a subscriber. */
-function createHistoryStore(database: Database, catId: string): HistoryStore {
-  const changes = createEmitter();
-  let state = LOADING;
-  let subscriberCount = 0;
-  let stopWatching: Unsubscribe | undefined;
-
-  function startWatching() {
-    stopWatching?.();
-    let isCurrent = true;
-    let unwatch: Unsubscribe | undefined;
-    const setState = (nextState: HistoryState) => {
-      if (!isCurrent) return;
-      state = nextState;
-      changes.emit();
-    };
-    // The timer puts this long query behind those of the screen's first paint in the database queue.
-    const timer = setTimeout(() => {
-      unwatch = database.watch(
-        (reader) => loadWeightHistory(reader, catId),
-        (pendingData) =>
-          pendingData.then(
-            (data) => setState({ status: 'ready', data }),
-            () => setState({ status: 'error', retry: startWatching }),
-          ),
-      );
-    });
-    stopWatching = () => {
-      isCurrent = false;
-      clearTimeout(timer);
-      unwatch?.();
-    };
-  }
-
-  return {
-    getState: () => state,
-    subscribe(listener) {
-      const unsubscribe = changes.subscribe(listener);
-      subscriberCount += 1;
-      if (subscriberCount === 1) startWatching();
-      return () => {
-        unsubscribe();
-        subscriberCount -= 1;
-        if (subscriberCount > 0) return;
-        stopWatching?.();
-        state = LOADING;
-      };
-    },
-  };
-}
-
-function getHistoryStore(database: Database, catId: string): HistoryStore {
-  const stores = storesByDatabase.get(database) ?? new Map<string, HistoryStore>();
-  const store = stores.get(catId) ?? createHistoryStore(database, catId);
-  storesByDatabase.set(database, stores.set(catId, store));
-  return store;
-}
+import { getHistoryStore } from './weightHistoryStore';
 
 /** Like `useQuery`, but all callers share one load and one trend estimate for each change of the weigh-ins. */
-export function useWeightHistory(catId: string): HistoryState {
+export function useWeightHistory(catId: string) {
   const store = getHistoryStore(useServices().database, catId);
   return useSyncExternalStore(store.subscribe, store.getState);
 }

@@ -1,5 +1,4 @@
 import type { Reader } from '../database/statements';
-import type { Reading } from './reading';
 import { estimateTrend, type Trend } from './trend';
 import type { WeightEntry } from './weightEntry';
 import { listWeightEntries } from './weightRepository';
@@ -13,7 +12,7 @@ export type WeightHistory = {
 };
 
 /** Keeps the newest entry of each date, in date order. `entries` is newest first. */
-export function toReadings<Entry extends Reading>(entries: readonly Entry[]): Entry[] {
+function toReadings(entries: readonly WeightEntry[]): WeightEntry[] {
   return entries.filter(({ date }, index) => date !== entries[index - 1]?.date).reverse();
 }
 

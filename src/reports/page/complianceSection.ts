@@ -1,4 +1,5 @@
 import { LIGHT_COLORS } from '../../theme/tokens';
+import { formatFullDate } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/text';
 import type { Compliance } from '../compliance';
 import type { ReportData } from '../reportData';
@@ -36,15 +37,20 @@ function renderDayCounts(dayCounts: Compliance['dayCounts']): Markup {
 
 export function renderComplianceSection({
   compliance: { dayCounts, logged },
+  firstMealDate,
   period,
   today,
 }: ReportData): Markup {
   const todayRemark = period.to >= today && 'The unfinished last day is left out.';
+  const startRemark =
+    firstMealDate !== null &&
+    firstMealDate > period.from &&
+    `Meal logging began on ${formatFullDate(firstMealDate)}.`;
   if (!logged) {
     return markup`<section>
       <h2>Calorie compliance</h2>
       <strong class="figure unknown">No meals logged</strong>
-      <p>${dayCounts.notLogged > 0 && `${formatCount(dayCounts.notLogged, 'day')} not logged.`} ${todayRemark}</p>
+      <p>${dayCounts.notLogged > 0 && `${formatCount(dayCounts.notLogged, 'day')} not logged.`} ${startRemark} ${todayRemark}</p>
     </section>`;
   }
   const { dayCount, withinPercent, meanKcal, meanTargetKcal } = logged;
@@ -54,7 +60,7 @@ export function renderComplianceSection({
     ${renderDayCounts(dayCounts)}
     <div>
       <p>Mean intake <strong>${Math.round(meanKcal)} kcal</strong> a day, ${Math.round((100 * meanKcal) / meanTargetKcal)}% of the mean target of ${Math.round(meanTargetKcal)}.</p>
-      <p class="fine">Judged by each day’s target. ${todayRemark}</p>
+      <p class="fine">Judged by each day’s target. ${startRemark} ${todayRemark}</p>
     </div>
   </section>`;
 }

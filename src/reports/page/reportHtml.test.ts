@@ -16,7 +16,7 @@ async function buildHtml({
   const context = await createTestContext();
   const cat = await seedCat(context, seed);
   await seedMeals(context, cat.id, meals);
-  const data = await context.database.read((reader) => loadReportData(reader, cat, period, TODAY));
+  const data = await loadReportData(context.database, cat, period, TODAY);
   return buildReportHtml(data, {
     note: null,
     unit: 'kg',
@@ -36,6 +36,7 @@ function createWeeklyWeighIns(weights) {
 }
 
 const LOSING_SEED = { weighIns: createWeeklyWeighIns([6, 5.94, 5.88, 5.82, 5.76, 5.7, 5.65, 5.59, 5.53]) };
+const ENDED_LOSS_SEED = { weighIns: createWeeklyWeighIns([5, 5, 5, 5, 5, 5, 4.8, 4.6, 4.4, 4.2, 4.2]) };
 
 test('the header names the cat and the period', async () => {
   expect(await buildText()).toContain(
@@ -52,6 +53,26 @@ describe('weight', () => {
 
   test('the pace is the trend’s weekly change', async () => {
     expect(await buildText({ seed: LOSING_SEED })).toMatch(/Pace −(0\.9|1|1\.1)% a week/);
+  });
+
+  test('an unclear pace is replaced by the average over the period', async () => {
+    expect(await buildText({ seed: ENDED_LOSS_SEED })).toMatch(
+      /Pace −1\.[78]% a week Average over the period/,
+    );
+  });
+
+  test('a period in the past has its own average, not today’s pace', async () => {
+    const seed = { weighIns: createWeeklyWeighIns([...Array(12).fill(5), 5.05, 5.1, 5.15, 5.2, 5.25, 5.3]) };
+
+    expect(await buildText({ seed, period: { from: '2026-09-01', to: '2026-10-31' } })).toContain(
+      'Pace Steady Average over the period',
+    );
+  });
+
+  test('weigh-ins of a single week give no pace', async () => {
+    expect(await buildText({ seed: { weighIns: createWeeklyWeighIns([5, 4.9]) } })).toContain(
+      'Pace Not known Needs two weeks of weigh-ins',
+    );
   });
 
   test('pounds come with kilograms', async () => {
@@ -76,6 +97,12 @@ describe('weight', () => {
   test('a loss of 3% in a week gets the caution', async () => {
     expect(await buildText({ seed: { weighIns: createWeeklyWeighIns([5, 4.85]) } })).toContain(
       'Caution: rapid loss. The last weigh-ins fell by about 3% a week',
+    );
+  });
+
+  test('a rapid loss that has ended gets the caution, with its date', async () => {
+    expect(await buildText({ seed: ENDED_LOSS_SEED })).toContain(
+      'Caution: rapid loss. The weight fell by about 4.5% a week up to Jan 3, 2027',
     );
   });
 
@@ -113,8 +140,19 @@ describe('compliance', () => {
 
   test('the percentage comes with the days under, within, over and not logged', async () => {
     expect(await buildText({ meals })).toContain(
-      '50% of 4 logged days within target Under below 90% 1 day Within 90–110% 2 days Over above 110% 1 day Not logged 88 days',
+      '50% of 4 logged days within target Under below 90% 1 day Within 90–110% 2 days Over above 110% 1 day Not logged 0 days',
     );
+  });
+
+  test('a first meal inside the period is dated', async () => {
+    expect(await buildText({ meals })).toContain('Meal logging began on Jan 6, 2027.');
+  });
+
+  test('a period after the first meal counts all its days', async () => {
+    const text = await buildText({ meals: [...meals, { daysAgo: 200, kcal: 240 }] });
+
+    expect(text).toContain('Not logged 88 days');
+    expect(text).not.toContain('Meal logging began');
   });
 
   test('the mean intake is compared with the target', async () => {

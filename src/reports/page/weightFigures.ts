@@ -1,10 +1,10 @@
+import { sliceByDate } from '../../charts/series';
 import { formatFullDate } from '../../utils/dateFormat';
 import { countDaysBetween } from '../../utils/localDate';
 import { formatCount } from '../../utils/text';
 import { formatSignedDifference, formatWeight, toGrams, type WeightUnit } from '../../utils/units';
-import type { RapidLoss } from '../../weight/alerts';
-import { classifyPace } from '../../weight/chart/summary';
-import { formatPercent } from '../../weight/chart/summaryText';
+import { classifyAveragePace, classifyPace, type Pace } from '../../weight/chart/summary';
+import { formatSignedPercent } from '../../weight/chart/summaryText';
 import type { Reading } from '../../weight/reading';
 import type { Trend } from '../../weight/trend';
 
@@ -16,14 +16,17 @@ export type WeightFigure = {
   detail: string | null;
 };
 
+const UNKNOWN_PACE_FIGURE = {
+  label: 'Pace',
+  value: null,
+  suffix: null,
+  detail: 'Needs two weeks of weigh-ins',
+};
+
 /** "12.8 lb (5.8 kg)" or "5.8 kg": vets dose and calculate in kilograms. */
 export function formatClinicalWeight(weightKg: number, unit: WeightUnit): string {
   const metricWeight = formatWeight(weightKg, 'kg');
   return unit === 'kg' ? metricWeight : `${formatWeight(weightKg, unit)} (${metricWeight})`;
-}
-
-function formatSignedPercent(percent: number): string {
-  return `${percent < 0 ? '−' : '+'}${formatPercent(percent)}`;
 }
 
 function buildReadingFigure(label: string, { date, weightKg }: Reading, unit: WeightUnit): WeightFigure {
@@ -44,13 +47,21 @@ function buildChangeFigure(first: Reading, last: Reading, unit: WeightUnit): Wei
   };
 }
 
-function buildPaceFigure(trend: Trend, last: Reading): WeightFigure {
-  const pace = classifyPace(trend, last.date);
-  const figure = { label: 'Pace', suffix: null, detail: 'Trend at the last weigh-in' };
+function toPaceFigure(pace: Pace, detail: string): WeightFigure | null {
+  const label = 'Pace';
   if (pace.kind === 'changing')
-    return { ...figure, value: formatSignedPercent(pace.weeklyPercent), suffix: 'a week' };
-  if (pace.kind === 'steady') return { ...figure, value: 'Steady' };
-  return { ...figure, value: null, detail: 'Too few weigh-ins to tell' };
+    return { label, value: formatSignedPercent(pace.weeklyPercent), suffix: 'a week', detail };
+  return pace.kind === 'steady' ? { label, value: 'Steady', suffix: null, detail } : null;
+}
+
+/** Uses the Weight tab's pace if `last` is the latest weigh-in and that pace is known, otherwise the average. */
+function buildPaceFigure(trend: Trend, first: Reading, last: Reading): WeightFigure {
+  const isLatest = last.date === trend.points.at(-1)?.date;
+  const currentFigure = isLatest
+    ? toPaceFigure(classifyPace(trend, last.date), 'Trend at the last weigh-in')
+    : null;
+  const averagePace = classifyAveragePace(sliceByDate(trend.points, { from: first.date, to: last.date }));
+  return currentFigure ?? toPaceFigure(averagePace, 'Average over the period') ?? UNKNOWN_PACE_FIGURE;
 }
 
 /** `readings` are those of the period. Start, end and change are weigh-ins, so that the figures add up. */
@@ -66,13 +77,6 @@ export function buildWeightFigures(
     buildReadingFigure('Start', first, unit),
     buildReadingFigure('End', last, unit),
     buildChangeFigure(first, last, unit),
-    buildPaceFigure(trend, last),
+    buildPaceFigure(trend, first, last),
   ];
-}
-
-export function describeRapidLoss({ weeklyLossPercent, isConfirmedByTrend }: RapidLoss): string {
-  const evidence = isConfirmedByTrend
-    ? 'The trend confirms it.'
-    : 'The trend does not confirm it, and home scales vary.';
-  return `The last weigh-ins fell by about ${formatPercent(weeklyLossPercent)} a week, against a limit of 2%. ${evidence}`;
 }

@@ -2,20 +2,14 @@ import { sliceByDate } from '../../charts/series';
 import { formatFullDate } from '../../utils/dateFormat';
 import { formatCount } from '../../utils/text';
 import type { WeightUnit } from '../../utils/units';
-import { detectRapidLoss } from '../../weight/alerts';
 import { buildWeightChartGeometry } from '../../weight/chart/geometry';
 import { listChartMarkers } from '../../weight/chart/markers';
-import { estimateTrend } from '../../weight/trend';
 import type { ReportData } from '../reportData';
 import { markup, type Markup } from './markup';
+import { listRapidLossCautions } from './rapidLossCaution';
 import { CHART_FONT_SCALE } from './svg';
 import { renderWeightChart, renderWeightLegend } from './weightChart';
-import {
-  buildWeightFigures,
-  describeRapidLoss,
-  formatClinicalWeight,
-  type WeightFigure,
-} from './weightFigures';
+import { buildWeightFigures, formatClinicalWeight, type WeightFigure } from './weightFigures';
 
 const CAUTION_HEIGHT = 36;
 
@@ -33,17 +27,16 @@ function describeMissingChart({ latestReading }: ReportData, readingCount: numbe
   return `No weigh-ins in this period. The latest is ${formatClinicalWeight(weightKg, unit)} on ${formatFullDate(date)}.`;
 }
 
-/** The chart and a rapid-loss caution share `chartSize`. */
+/** The chart and the rapid-loss cautions share `chartSize`. */
 export function renderWeightSection(
   data: ReportData,
   unit: WeightUnit,
   chartSize: { width: number; height: number },
 ): Markup {
-  const { cat, period, readings, goalChanges } = data;
+  const { cat, period, readings, trend, goalChanges } = data;
   const periodReadings = sliceByDate(readings, period);
-  const trend = estimateTrend(readings);
   const figures = buildWeightFigures(periodReadings, trend, unit);
-  const rapidLoss = periodReadings.length > 0 ? detectRapidLoss(readings, trend) : null;
+  const cautions = listRapidLossCautions(data);
   const geometry = buildWeightChartGeometry({
     ...period,
     readings,
@@ -52,7 +45,7 @@ export function renderWeightSection(
     targetWeightKg: cat.targetWeightKg,
     markers: listChartMarkers(cat, goalChanges),
     width: chartSize.width,
-    height: chartSize.height - (rapidLoss ? CAUTION_HEIGHT : 0),
+    height: chartSize.height - cautions.length * CAUTION_HEIGHT,
     fontScale: CHART_FONT_SCALE,
   });
   const chart = geometry
@@ -65,7 +58,7 @@ export function renderWeightSection(
       ${geometry && renderWeightLegend(geometry, unit)}
     </div>
     <div class="figures">${figures.map(renderFigure)}</div>
-    ${rapidLoss && markup`<p class="caution"><strong>Caution: rapid loss.</strong> ${describeRapidLoss(rapidLoss)}</p>`}
+    ${cautions.map((caution) => markup`<p class="caution"><strong>Caution: rapid loss.</strong> ${caution}</p>`)}
     ${chart}
   </section>`;
 }

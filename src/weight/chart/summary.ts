@@ -1,7 +1,13 @@
 import { sliceByDate } from '../../charts/series';
 import type { DateWindow } from '../../charts/timeAxis';
 import { countDaysBetween, shiftDays, type LocalDate } from '../../utils/localDate';
-import { MAX_GAP_DAYS, type Trend, type TrendPoint } from '../trend';
+import {
+  calculateWeeklyPercent,
+  MAX_GAP_DAYS,
+  MIN_PACE_SPAN_DAYS,
+  type Trend,
+  type TrendPoint,
+} from '../trend';
 
 /** A slower change than this, in percent a week, counts as steady. */
 const STEADY_PERCENT = 0.1;
@@ -38,6 +44,15 @@ export function classifyPace(
   const steadyPercent = isPaceSignificant ? STEADY_PERCENT : STEADY_NOISE_PERCENT;
   if (Math.abs(weeklyChangePercent) < steadyPercent) return { kind: 'steady' };
   return isPaceSignificant ? { kind: 'changing', weeklyPercent: weeklyChangePercent } : { kind: 'unclear' };
+}
+
+/** Classifies the trend's mean pace from the first to the last of `points`. */
+export function classifyAveragePace(points: readonly TrendPoint[]): Pace {
+  const [first, last] = [points[0], points.at(-1)];
+  if (!first || !last || countDaysBetween(first.date, last.date) < MIN_PACE_SPAN_DAYS)
+    return { kind: 'tooEarly' };
+  const weeklyPercent = calculateWeeklyPercent(first, last);
+  return Math.abs(weeklyPercent) < STEADY_PERCENT ? { kind: 'steady' } : { kind: 'changing', weeklyPercent };
 }
 
 /**

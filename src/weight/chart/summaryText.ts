@@ -35,7 +35,7 @@ type SummaryInput = {
 export type SummaryFigure = { label: string; value: string; isKnown: boolean };
 
 const PACE_SENTENCES = {
-  tooEarly: 'A few more weigh-ins will show the pace',
+  tooEarly: 'Pace needs 3 weigh-ins, 1–8 weeks apart',
   stale: 'Weigh again to bring the trend up to date',
   unclear: 'No clear direction at the moment',
   steady: 'Holding steady',
@@ -56,6 +56,11 @@ const ARRIVAL_VALUES = {
 export function formatPercent(percent: number): string {
   const magnitude = Math.abs(percent);
   return `${roundToDigits(magnitude, magnitude < 10 ? 1 : 0)}%`;
+}
+
+/** "−0.9%" */
+export function formatSignedPercent(percent: number): string {
+  return `${percent < 0 ? '−' : '+'}${formatPercent(percent)}`;
 }
 
 /** Rounds an estimated difference to 10 g, since single grams would claim too much precision. */
@@ -87,8 +92,7 @@ function buildPaceFigure(pace: Pace): SummaryFigure {
   const label = 'Current pace';
   if (pace.kind !== 'changing')
     return { label, value: PACE_VALUES[pace.kind], isKnown: pace.kind === 'steady' };
-  const sign = pace.weeklyPercent < 0 ? '−' : '+';
-  return { label, value: `${sign}${formatPercent(pace.weeklyPercent)} a week`, isKnown: true };
+  return { label, value: `${formatSignedPercent(pace.weeklyPercent)} a week`, isKnown: true };
 }
 
 function buildArrivalFigure(arrival: Arrival): SummaryFigure {
