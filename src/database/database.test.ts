@@ -80,3 +80,10 @@ describe('an open database', () => {
     expect(await listener.mock.lastCall[0]).toEqual([]);
   });
 });
+
+test('two databases on one connection do not interleave their transactions', async () => {
+  const connection = openTestConnection();
+  const databases = [await openDatabase(connection), await openDatabase(connection)];
+  const writes = databases.map((database, index) => database.write(async () => index));
+  expect(await Promise.all(writes)).toEqual([0, 1]);
+});

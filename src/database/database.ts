@@ -1,5 +1,5 @@
 import { createEmitter, type Unsubscribe } from '../utils/emitter';
-import { createTaskQueue } from '../utils/taskQueue';
+import { createTaskQueue, type EnqueueTask } from '../utils/taskQueue';
 import { runInTransaction, type SqlConnection } from './connection';
 import { migrateDatabase } from './migrate';
 import { MIGRATIONS } from './migrations';
@@ -20,13 +20,20 @@ export type Database = {
   compact(): Promise<void>;
 };
 
+/** Android can remount the app in the same runtime, while a transaction of the earlier mount still runs. */
+const queuesByConnection = new WeakMap<SqlConnection, EnqueueTask>();
+
 /** Configures and migrates `connection`. */
 export async function openDatabase(connection: SqlConnection): Promise<Database> {
-  // secure_delete overwrites deleted rows, and the default rollback journal is removed at each commit.
-  await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
-  await migrateDatabase(connection, MIGRATIONS);
+  const enqueueTask = queuesByConnection.get(connection) ?? createTaskQueue();
+  queuesByConnection.set(connection, enqueueTask);
 
-  const enqueueTask = createTaskQueue();
+  await enqueueTask(async () => {
+    // secure_delete overwrites deleted rows, and the default rollback journal is removed at each commit.
+    await connection.execAsync('PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON');
+    await migrateDatabase(connection, MIGRATIONS);
+  });
+
   const commits = createEmitter<ReadonlySet<TableName>>();
 
   return {

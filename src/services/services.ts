@@ -27,6 +27,7 @@ export type DeviceLocale = {
 
 /** Everything that the app takes from the platform. An entry point chooses the implementations. */
 export type Services = {
+  /** Resolves to the same connection on every call. */
   openConnection(): Promise<SqlConnection>;
   keyValueStorage: KeyValueStorage;
   files: FileStorage;

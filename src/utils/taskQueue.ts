@@ -1,4 +1,4 @@
-type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Creates a queue that runs tasks one at a time, in order. A failed task does not block later ones. */
 export function createTaskQueue(): EnqueueTask {

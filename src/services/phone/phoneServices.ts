@@ -4,13 +4,13 @@ import { randomUUID } from 'expo-crypto';
 import * as Haptics from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
-import { openDatabaseAsync } from 'expo-sqlite';
 import { AppState } from 'react-native';
 
 import { createFoodLookup } from '../../foods/foodLookup';
 import type { Services } from '../services';
 import { createPhoneBarcodeCamera } from './barcodeCamera';
 import { createUnavailableBilling } from './billing';
+import { createConnectionOpener } from './connection';
 import { phoneDialogs } from './dialogs';
 import { createPhoneDocumentPicker } from './documentPicker';
 import { phoneFileStorage } from './fileStorage';
@@ -23,7 +23,7 @@ import { phoneShareSheet } from './shareSheet';
 
 export function createPhoneServices(): Services {
   return {
-    openConnection: () => openDatabaseAsync('tabbyweight.db'),
+    openConnection: createConnectionOpener(),
     keyValueStorage: AsyncStorage,
     files: phoneFileStorage,
     clock: { now: () => new Date() },
