@@ -1,5 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { DocumentPicker } from '../documentPicker';
 
@@ -7,7 +8,8 @@ export function createPhoneDocumentPicker(): DocumentPicker {
   return {
     async pickDocument() {
       // No type filter: mail and cloud apps often report a JSON file as application/octet-stream.
-      const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+      // Android's content URI is readable as it is, and Expo Go denies access to the picker's cached copy.
+      const { assets } = await getDocumentAsync({ copyToCacheDirectory: Platform.OS === 'ios' });
       const asset = assets?.[0];
       if (!asset) return null;
       const file = new File(asset.uri);

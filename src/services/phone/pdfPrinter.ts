@@ -4,6 +4,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
+import type { FileStorage } from '../fileStorage';
 import type { PdfPrinter } from '../pdfPrinter';
 
 /** iOS rejects with this code when the print dialog is closed without printing. */
@@ -16,7 +17,7 @@ async function readFontBase64(moduleId: number): Promise<string> {
   return new File(localUri).base64();
 }
 
-export function createPhonePdfPrinter(): PdfPrinter {
+export function createPhonePdfPrinter(files: FileStorage): PdfPrinter {
   return {
     loadFonts: async () => ({
       regular: await readFontBase64(Figtree_400Regular),
@@ -24,8 +25,12 @@ export function createPhonePdfPrinter(): PdfPrinter {
     }),
     async renderPdf(html, { width, height }) {
       // Without textZoom, Android applies the system's text scale to the page.
-      const { uri } = await printToFileAsync({ html, width, height, textZoom: 100 });
-      return uri;
+      const { uri, base64 } = await printToFileAsync({ html, width, height, textZoom: 100, base64: true });
+      if (base64 === undefined) throw new Error(`printToFileAsync returned no base64 for ${uri}.`);
+      // Expo Go on Android denies access to the directory of `uri`.
+      const fileName = uri.slice(uri.lastIndexOf('/') + 1);
+      await files.write('exports', fileName, base64, 'base64');
+      return files.getUri('exports', fileName);
     },
     printFile: (uri) =>
       printAsync({ uri }).catch((error: { code?: string }) => {

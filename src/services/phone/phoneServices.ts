@@ -49,7 +49,7 @@ export function createPhoneServices(): Services {
     photoPicker: phonePhotoPicker,
     documentPicker: createPhoneDocumentPicker(),
     shareSheet: phoneShareSheet,
-    pdfPrinter: createPhonePdfPrinter(),
+    pdfPrinter: createPhonePdfPrinter(phoneFileStorage),
     notifications: createPhoneNotifications(),
     billing: createUnavailableBilling(),
     barcodeCamera: createPhoneBarcodeCamera(),

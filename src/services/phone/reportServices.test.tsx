@@ -18,7 +18,13 @@ jest.mock('expo-file-system', () => ({
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 describe('the PDF printer', () => {
-  const printer = createPhonePdfPrinter();
+  const files = { write: jest.fn(), getUri: (directory, fileName) => `file:///${directory}/${fileName}` };
+  const printer = createPhonePdfPrinter(files);
+
+  function renderPdf() {
+    printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/a.pdf', base64: 'JVBERg==' });
+    return printer.renderPdf('<p>Miso</p>', { width: 595, height: 842 });
+  }
 
   test('reads both font weights from their local files', async () => {
     expect(await printer.loadFonts()).toEqual({
@@ -28,17 +34,20 @@ describe('the PDF printer', () => {
   });
 
   test('renders at the paper size, without the system’s text scale', async () => {
-    printToFileAsync.mockResolvedValue({ uri: 'file:///cache/Print/a.pdf', numberOfPages: 1 });
-
-    const uri = await printer.renderPdf('<p>Miso</p>', { width: 595, height: 842 });
+    await renderPdf();
 
     expect(printToFileAsync).toHaveBeenCalledWith({
       html: '<p>Miso</p>',
       width: 595,
       height: 842,
       textZoom: 100,
+      base64: true,
     });
-    expect(uri).toBe('file:///cache/Print/a.pdf');
+  });
+
+  test('writes the PDF to the exports directory', async () => {
+    expect(await renderPdf()).toBe('file:///exports/a.pdf');
+    expect(files.write).toHaveBeenLastCalledWith('exports', 'a.pdf', 'JVBERg==', 'base64');
   });
 
   test('prints the stored file', async () => {
