@@ -20,7 +20,7 @@ const withoutPushEntitlement: ConfigPlugin = (config) =>
     return modConfig;
   });
 
-/** The release configuration. Debug builds use the project in dev/, which keeps INTERNET to reach Metro. */
+/** The release configuration. Development uses the project in dev/, which runs in Expo Go and in a browser. */
 const releaseConfig: ExpoConfig = {
   name: 'Tabbyweight',
   slug: 'tabbyweight',
