@@ -34,6 +34,7 @@ export function TextBox({
       <TextInput
         placeholderTextColor={isMetric ? colors.outline : colors.textMuted}
         selectionColor={Platform.OS === 'ios' ? colors.primary : colors.primaryTint}
+        selectionHandleColor={colors.primary}
         cursorColor={colors.primary}
         maxFontSizeMultiplier={MAX_FONT_SCALES[isMetric ? 'metric' : 'body']}
         {...inputProps}
