@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 
 import { Notice } from '../components/Notice';
+import { useShowSnackbar } from '../components/Snackbar';
 import { useRunAction } from '../components/useRunAction';
 import type { Reader } from '../database/statements';
 import { useQuery } from '../database/useQuery';
@@ -15,11 +16,16 @@ import { LIFE_STAGE_LABELS } from './catLabels';
 import { dismissLifeStageNotice, getLifeStageNotice } from './lifeStageChanges';
 import { isTargetReached } from './targetWeight';
 
+function describeVetFigure(kcalOverride: number): string {
+  return `Your vet’s ${kcalOverride} kcal a day still applies on Maintain. Ask your vet for a maintenance figure.`;
+}
+
 /** The notices on Today about a new life stage and a reached target weight. */
 export function PlanNotices({ cat }: { cat: Cat }) {
   const services = useServices();
   const unit = useWeightUnit();
   const runAction = useRunAction();
+  const showSnackbar = useShowSnackbar();
   const isEditable = useIsCatEditable(cat);
   const query = useCallback(
     async (reader: Reader) => ({
@@ -32,13 +38,17 @@ export function PlanNotices({ cat }: { cat: Cat }) {
   if (state.status !== 'ready') return null;
 
   const { stageNotice, latestEntry } = state.data;
+  const vetFigureText = cat.kcalOverride === null ? null : describeVetFigure(cat.kcalOverride);
   const dismissAction = {
     label: 'Got it',
     onPress: () => runAction(() => dismissLifeStageNotice(services.database, cat.id)),
   };
   const maintainAction = {
     label: 'Switch to Maintain',
-    onPress: () => runAction(() => switchToMaintain(services, cat.id)),
+    async onPress() {
+      const isSaved = await runAction(() => switchToMaintain(services, cat.id));
+      if (isSaved && vetFigureText) showSnackbar({ text: vetFigureText });
+    },
   };
   return (
     <>
@@ -60,7 +70,7 @@ export function PlanNotices({ cat }: { cat: Cat }) {
           title={`${cat.name} has reached the target of ${formatWeight(cat.targetWeightKg, unit)}`}
           actions={isEditable ? [maintainAction] : []}
         >
-          The goal stays as it is until you change it.
+          {vetFigureText ?? 'The goal stays as it is until you change it.'}
         </Notice>
       )}
     </>

@@ -89,6 +89,24 @@ describe('plan notices on Today', () => {
     expect(screen.getByText('Target 240 kcal')).toBeOnTheScreen();
   });
 
+  describe('with a figure from the vet', () => {
+    const seed = { goal: 'lose', targetWeightKg: 4, kcalOverride: 180 };
+    const expectedText =
+      'Your vet’s 180 kcal a day still applies on Maintain. Ask your vet for a maintenance figure.';
+
+    test('a reached target says that the figure stays', async () => {
+      await renderApp({ cats: [seed] });
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+
+    test('switching to Maintain says so again', async () => {
+      await renderApp({ cats: [seed] });
+      await pressControl('Switch to Maintain');
+      expect(screen.queryByText(/has reached the target/)).toBeNull();
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    });
+  });
+
   test('the first birthday is announced until it is dismissed', async () => {
     const app = await renderApp({ cats: [{ birthDate: '2026-01-11' }] });
     await resumeApp(app, '2027-01-11T08:00:00');
