@@ -14,6 +14,11 @@ export function parseDecimal(text: string): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
+/** Parses one part of a compound value, such as the ounces of a weight, where empty `text` means 0. */
+export function parseDecimalOrZero(text: string): number | null {
+  return text.trim() === '' ? 0 : parseDecimal(text);
+}
+
 export function roundToDigits(value: number, fractionDigits: number): number {
   const scale = 10 ** fractionDigits;
   // toPrecision removes binary representation error, so that 4.35 rounds to 4.4.

@@ -1,10 +1,8 @@
-import { parseDecimal, roundToDigits } from '../utils/decimal';
+import { parseDecimal, parseDecimalOrZero, roundToDigits } from '../utils/decimal';
 import { convertFromKg, convertToKg, OUNCES_PER_POUND, type WeightUnit } from '../utils/units';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from './weightEntry';
 
 export const WEIGHT_RANGE_LABELS: Record<WeightUnit, string> = { kg: '0.2 to 15 kg', lb: '0.45 to 33 lb' };
-
-export const OUNCES_RANGE_MESSAGE = 'Enter ounces from 0 to 15.9.';
 
 const INPUT_FRACTION_DIGITS: Record<WeightUnit, number> = { kg: 3, lb: 2 };
 
@@ -23,24 +21,46 @@ export function toWeightText(weightKg: number | null, unit: WeightUnit): string 
     : String(roundToDigits(convertFromKg(weightKg, unit), INPUT_FRACTION_DIGITS[unit]));
 }
 
-/** Returns 0 for an empty `text`, and null unless it is a number below 16. */
-export function parseOunces(text: string): number | null {
-  const ounces = text.trim() === '' ? 0 : parseDecimal(text);
-  return ounces !== null && ounces < OUNCES_PER_POUND ? ounces : null;
+function toKgInRange(value: number | null, unit: WeightUnit): number | null {
+  if (value === null) return null;
+  const weightKg = convertToKg(value, unit);
+  return isWeightInRange(weightKg) ? weightKg : null;
 }
 
 /**
  * Parses a cat's weight to kilograms, or returns null if it is malformed or out of range.
  * Text that still shows `storedKg` gives exactly `storedKg`, so pounds add no rounding error.
  */
-export function parseWeightKg(
-  text: string,
+export function parseWeightKg(text: string, unit: WeightUnit, storedKg: number | null = null): number | null {
+  if (storedKg !== null && text === toWeightText(storedKg, unit)) return storedKg;
+  return toKgInRange(parseDecimal(text), unit);
+}
+
+type WeightFieldsResult =
+  | { weightKg: number; error?: undefined }
+  | { weightKg: null; error: { field: 'weight' | 'ounces'; message: string } };
+
+function rejectOunces(message: string): WeightFieldsResult {
+  return { weightKg: null, error: { field: 'ounces', message } };
+}
+
+function requireWeight(weightKg: number | null, unit: WeightUnit): WeightFieldsResult {
+  if (weightKg !== null) return { weightKg };
+  return { weightKg, error: { field: 'weight', message: describeWeightRange(unit) } };
+}
+
+/** Parses the weight field and the ounces field beside it, which counts only if `unit` is lb. */
+export function parseWeightFields(
+  fields: { weight: string; ounces: string },
   unit: WeightUnit,
-  { ounces = 0, storedKg = null }: { ounces?: number; storedKg?: number | null } = {},
-): number | null {
-  if (ounces === 0 && storedKg !== null && text === toWeightText(storedKg, unit)) return storedKg;
-  const value = ounces > 0 && text.trim() === '' ? 0 : parseDecimal(text);
-  if (value === null) return null;
-  const weightKg = convertToKg(value + ounces / OUNCES_PER_POUND, unit);
-  return isWeightInRange(weightKg) ? weightKg : null;
+  storedKg?: number,
+): WeightFieldsResult {
+  const ounces = unit === 'lb' ? parseDecimalOrZero(fields.ounces) : 0;
+  if (ounces === 0) return requireWeight(parseWeightKg(fields.weight, unit, storedKg), unit);
+  if (ounces === null || ounces >= OUNCES_PER_POUND) return rejectOunces('Enter ounces from 0 to 15.9.');
+
+  const pounds = parseDecimalOrZero(fields.weight);
+  if (pounds === null) return requireWeight(null, unit);
+  if (!Number.isInteger(pounds)) return rejectOunces('Use whole pounds with ounces, such as 9 lb 6 oz.');
+  return requireWeight(toKgInRange(pounds + ounces / OUNCES_PER_POUND, unit), unit);
 }

@@ -16,8 +16,8 @@ const DIETING_CAT = {
   photoFile: null,
 };
 
-function parseForm(values, stored = null) {
-  const options = { unit: 'kg', today: '2027-01-10', stored };
+function parseForm(values, stored = null, unit = 'kg') {
+  const options = { unit, today: '2027-01-10', stored };
   const { data, error } = createCatFormSchema(options).safeParse({
     ...createCatFormDefaults(options),
     ...(stored ? {} : ADULT_VALUES),
@@ -66,6 +66,16 @@ test.each([
   ['a fractional override', { kcalOverride: '180.5' }, 'kcalOverride'],
 ])('rejects %s at its field', (_title, values, field) => {
   expect(Object.keys(parseForm(values).errors)).toEqual([field]);
+});
+
+test('ounces with fractional pounds are rejected', () => {
+  expect(parseForm({ ounces: '4' }, { cat: DIETING_CAT, weightKg: 4.252 }, 'lb').errors).toEqual({
+    ounces: ['Use whole pounds with ounces, such as 9 lb 6 oz.'],
+  });
+});
+
+test('ounces do not count in kg', () => {
+  expect(parseForm({ weight: '4', ounces: '6' }).weightKg).toBe(4);
 });
 
 test('a reached target does not block the edit of another field', () => {

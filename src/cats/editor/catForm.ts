@@ -3,18 +3,12 @@ import { z } from 'zod';
 import { calculateCalorieTarget } from '../../calories/calorieTarget';
 import { photoSchema, toPhotoValue } from '../../files/photos';
 import { formatFullDate } from '../../utils/dateFormat';
-import { parseDecimal } from '../../utils/decimal';
+import { parseDecimal, parseDecimalOrZero } from '../../utils/decimal';
 import { rejectField } from '../../utils/formSchemas';
 import { shiftMonths, type LocalDate } from '../../utils/localDate';
 import { countCharacters } from '../../utils/text';
 import { formatWeight, type WeightUnit } from '../../utils/units';
-import {
-  describeWeightRange,
-  OUNCES_RANGE_MESSAGE,
-  parseOunces,
-  parseWeightKg,
-  toWeightText,
-} from '../../weight/weightText';
+import { describeWeightRange, parseWeightFields, parseWeightKg, toWeightText } from '../../weight/weightText';
 import {
   GOALS,
   LIFE_STAGES,
@@ -55,9 +49,8 @@ export type CatFormOptions = { unit: WeightUnit; today: LocalDate; stored: Store
 type FieldErrors = Partial<Record<keyof CatFormValues, string>>;
 
 function parseAgeMonths({ ageYears, ageMonths }: CatFormValues): number | null {
-  const [years = null, months = null] = [ageYears, ageMonths].map((text) =>
-    text.trim() === '' ? 0 : parseDecimal(text),
-  );
+  const years = parseDecimalOrZero(ageYears);
+  const months = parseDecimalOrZero(ageMonths);
   if (years === null || months === null) return null;
   const monthCount = Math.round(years * 12 + months);
   return monthCount >= 1 && monthCount <= MAX_AGE_YEARS * 12 ? monthCount : null;
@@ -83,7 +76,6 @@ export function parseCatDraft(values: CatFormValues, { unit, today, stored }: Ca
   const neuterDate = neutered ? values.neuterDate : null;
   const suggestedLifeStage =
     birthDate === null ? null : suggestLifeStage({ birthDate, neutered, neuterDate }, today);
-  const ounces = parseOunces(values.ounces);
   return {
     name: values.name.trim(),
     sex: values.sex,
@@ -94,9 +86,8 @@ export function parseCatDraft(values: CatFormValues, { unit, today, stored }: Ca
     lifeStage: values.lifeStage === 'automatic' ? suggestedLifeStage : values.lifeStage,
     lifeStageManual: values.lifeStage !== 'automatic',
     goal: values.goal,
-    weightKg:
-      ounces === null ? null : parseWeightKg(values.weight, unit, { ounces, storedKg: stored?.weightKg }),
-    targetWeightKg: parseWeightKg(values.targetWeight, unit, { storedKg: stored?.cat.targetWeightKg }),
+    weightKg: parseWeightFields(values, unit, stored?.weightKg).weightKg,
+    targetWeightKg: parseWeightKg(values.targetWeight, unit, stored?.cat.targetWeightKg),
     kcalOverride: parseKcalOverride(values.kcalOverride),
   };
 }
@@ -159,8 +150,8 @@ function validateDraft(values: CatFormValues, draft: CatDraft, options: CatFormO
   }
   if (draft.sex === null) errors.sex = 'Choose female or male.';
   if (values.neuterStatus === null) errors.neuterStatus = 'Choose one. It changes the calorie target.';
-  if (parseOunces(values.ounces) === null) errors.ounces = OUNCES_RANGE_MESSAGE;
-  else if (draft.weightKg === null) errors.weight = describeWeightRange(options.unit);
+  const weightError = parseWeightFields(values, options.unit, options.stored?.weightKg).error;
+  if (weightError) errors[weightError.field] = weightError.message;
   if (draft.lifeStage === 'postNeuter' && !draft.neutered)
     errors.lifeStage = 'Post-neuter is only for a neutered cat.';
   if (isKittenOnDiet(draft)) errors.goal = 'Choose Maintain or Gain for a kitten.';

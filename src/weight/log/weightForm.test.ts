@@ -29,6 +29,12 @@ test('16 ounces are rejected at their field', () => {
   });
 });
 
+test('ounces with fractional pounds are rejected', () => {
+  expect(parseForm({ weight: '9.37', ounces: '4' }, { unit: 'lb' }).errors).toEqual({
+    ounces: ['Use whole pounds with ounces, such as 9 lb 6 oz.'],
+  });
+});
+
 test.each(['4,2,5', '1e1', '-4', '4kg2', '', '0.19', '15.01'])(
   '"%s" is rejected with the range',
   (weight) => {

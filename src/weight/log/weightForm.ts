@@ -5,15 +5,7 @@ import { createEntryDateSchema, noteSchema, rejectField } from '../../utils/form
 import type { LocalDate } from '../../utils/localDate';
 import { convertToKg, type WeightUnit } from '../../utils/units';
 import type { WeightEntry, WeightInput } from '../weightEntry';
-import {
-  describeWeightRange,
-  isWeightInRange,
-  OUNCES_RANGE_MESSAGE,
-  parseOunces,
-  parseWeightKg,
-  toWeightText,
-  WEIGHT_RANGE_LABELS,
-} from '../weightText';
+import { isWeightInRange, parseWeightFields, toWeightText, WEIGHT_RANGE_LABELS } from '../weightText';
 
 const MAX_PERSON_WEIGHT: Record<WeightUnit, number> = { kg: 300, lb: 660 };
 
@@ -64,10 +56,8 @@ function parseScaleWeightKg(
   { unit, entry }: WeightFormOptions,
   context: z.RefinementCtx,
 ): number {
-  const ounces = parseOunces(values.ounces);
-  if (ounces === null) return rejectField(context, 'ounces', OUNCES_RANGE_MESSAGE);
-  const weightKg = parseWeightKg(values.weight, unit, { ounces, storedKg: entry?.weightKg });
-  return weightKg ?? rejectField(context, 'weight', describeWeightRange(unit));
+  const { weightKg, error } = parseWeightFields(values, unit, entry?.weightKg);
+  return error ? rejectField(context, error.field, error.message) : weightKg;
 }
 
 /** Parses the weight fields alone, so that the preview does not depend on the date and the note. */
