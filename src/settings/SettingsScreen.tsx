@@ -6,37 +6,23 @@ import { Divider } from '../components/Divider';
 import { ListRow } from '../components/ListRow';
 import { Page } from '../components/Page';
 import { SectionHeader } from '../components/SectionHeader';
-import { SegmentedControl, toOptions } from '../components/SegmentedControl';
-import { useRunAction } from '../components/useRunAction';
 import { PremiumSettings } from '../premium/PremiumSettings';
 import { ReminderSettings } from '../reminders/ReminderSettings';
-import { useServices } from '../services/ServicesContext';
-import { WEIGHT_UNITS } from '../utils/units';
-import { useWeightUnit } from './useWeightUnit';
-import { WEIGHT_UNIT } from './weightUnit';
-
-const UNIT_OPTIONS = toOptions(WEIGHT_UNITS, { kg: 'kg', lb: 'lb' });
-
-function UnitControl() {
-  const { preferences } = useServices();
-  const runAction = useRunAction();
-  return (
-    <View style={styles.unitControl}>
-      <SegmentedControl
-        label="Weight unit"
-        options={UNIT_OPTIONS}
-        value={useWeightUnit()}
-        onChange={(unit) => runAction(() => preferences.set(WEIGHT_UNIT, unit))}
-      />
-    </View>
-  );
-}
+import { WeightUnitControl } from './WeightUnitControl';
 
 export function SettingsScreen() {
   return (
     <Page title="Settings">
       <SectionHeader title="General" />
-      <ListRow icon="scale-outline" title="Weight unit" action={<UnitControl />} />
+      <ListRow
+        icon="scale-outline"
+        title="Weight unit"
+        action={
+          <View style={styles.unitControl}>
+            <WeightUnitControl />
+          </View>
+        }
+      />
       <Divider />
       <ListRow
         icon="paw-outline"

@@ -45,7 +45,7 @@ export function CatEditor({ stored, suggestedTargetKg }: Props) {
   // Rules span fields, and react-hook-form revalidates only the field that changed.
   useEffect(() => {
     if (formState.isSubmitted) void trigger();
-  }, [values, formState.isSubmitted, trigger]);
+  }, [values, unit, formState.isSubmitted, trigger]);
 
   async function saveCat(input: CatInput): SubmitResult {
     for (const confirmation of listSaveConfirmations(input, stored, unit)) {

@@ -21,6 +21,12 @@ test('the suggested life stage and the target update while typing', async () => 
   expect(screen.getByText('295 kcal')).toBeOnTheScreen();
 });
 
+test('the unit can be chosen while adding the first cat', async () => {
+  await renderApp({ url: '/cat-editor', cats: [] });
+  await chooseOption('lb');
+  expect(screen.getByLabelText('Current weight in lb')).toBeOnTheScreen();
+});
+
 test('Lose is not offered for a kitten, with the reason', async () => {
   await openEditor();
   await chooseOption('Kitten');

@@ -1,9 +1,11 @@
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { DateTimeField } from '../../components/form/DateTimeField';
+import { Field } from '../../components/form/Field';
 import { FieldRow } from '../../components/form/FieldRow';
 import { PhotoField } from '../../components/form/PhotoField';
 import { TextField } from '../../components/form/TextField';
 import { toOptions } from '../../components/SegmentedControl';
+import { WeightUnitControl } from '../../settings/WeightUnitControl';
 import { SEXES } from '../cat';
 import { Avatar } from '../CatAvatar';
 import { SEX_LABELS } from '../catLabels';
@@ -54,6 +56,11 @@ export function ProfileFields({ control, values, draft, options: { today, unit, 
           maximumDate={today}
           isClearable
         />
+      )}
+      {!stored && (
+        <Field label="Weight unit">
+          <WeightUnitControl />
+        </Field>
       )}
       <FieldRow>
         <TextField
