@@ -21,7 +21,14 @@ export function listSaveConfirmations(
   unit: WeightUnit,
 ): Confirmation[] {
   const confirmations: Confirmation[] = [];
-  const largeChange = stored && createLargeChangeConfirmation(profile, stored.weightKg, weightKg, unit);
+  const largeChange =
+    stored &&
+    createLargeChangeConfirmation(
+      profile,
+      { weightKg: stored.weightKg, position: 'previous' },
+      weightKg,
+      unit,
+    );
   if (largeChange) confirmations.push(largeChange);
 
   const { name, targetWeightKg } = profile;

@@ -7,9 +7,17 @@ import type { Reading } from './reading';
 
 const LARGE_CHANGE_PERCENT = 10;
 
-function isLargeChange(previousKg: number, weightKg: number): boolean {
-  const previousGrams = toGrams(previousKg);
-  return 100 * Math.abs(toGrams(weightKg) - previousGrams) > LARGE_CHANGE_PERCENT * previousGrams;
+const ADVICE_BY_POSITION = {
+  previous: 'Check the number, or weigh again to be sure.',
+  next: 'Check the number and the date.',
+};
+
+/** The weigh-in that a new weight is compared with, and its position relative to the new one. */
+type Reference = { weightKg: number; position: 'previous' | 'next' };
+
+function isLargeChange(referenceKg: number, weightKg: number): boolean {
+  const referenceGrams = toGrams(referenceKg);
+  return 100 * Math.abs(toGrams(weightKg) - referenceGrams) > LARGE_CHANGE_PERCENT * referenceGrams;
 }
 
 /** "Down 60 g since Jan 3" */
@@ -25,23 +33,24 @@ export function describeWeightChange(
   return `${changeGrams > 0 ? 'Up' : 'Down'} ${formatWeightDifference(changeGrams / 1000, unit)} ${since}`;
 }
 
-/** Returns the question to ask before saving `weightKg`, or null if it is within 10% of `previousKg`. */
+/** Returns the question to ask before saving `weightKg`, or null if it is within 10% of `reference`. */
 export function createLargeChangeConfirmation(
   cat: Pick<CatProfile, 'name' | 'lifeStage'>,
-  previousKg: number,
+  reference: Reference,
   weightKg: number,
   unit: WeightUnit,
 ): Confirmation | null {
-  if (!isLargeChange(previousKg, weightKg)) return null;
-  const isGain = weightKg > previousKg;
-  const percent = Math.round(100 * Math.abs(weightKg / previousKg - 1));
+  if (!isLargeChange(reference.weightKg, weightKg)) return null;
+  const isHeavier = weightKg > reference.weightKg;
+  const isGain = reference.position === 'previous' ? isHeavier : !isHeavier;
+  const percent = Math.round(100 * Math.abs(weightKg / reference.weightKg - 1));
   const advice =
     isGain && cat.lifeStage === 'kitten'
       ? 'Fast growth is normal for a kitten.'
-      : 'Check the number, or weigh again to be sure.';
+      : ADVICE_BY_POSITION[reference.position];
   return {
     title: `Save ${formatWeight(weightKg, unit)}?`,
-    message: `That is ${percent}% ${isGain ? 'more' : 'less'} than ${cat.name}’s previous weigh-in of ${formatWeight(previousKg, unit)}. ${advice}`,
+    message: `That is ${percent}% ${isHeavier ? 'more' : 'less'} than ${cat.name}’s ${reference.position} weigh-in of ${formatWeight(reference.weightKg, unit)}. ${advice}`,
     confirmLabel: 'Save',
     cancelLabel: 'Go back',
   };

@@ -78,6 +78,16 @@ test('check 5: a weight 15% lower is saved after the confirmation', async () => 
   expect(await selectNewEntries(app)).toEqual([{ date: '2027-01-10', weightKg: 3.4 }]);
 });
 
+test('a weigh-in before the earliest one is compared with the next one', async () => {
+  const app = await openLogWeight();
+  await enterText(WEIGHT_LABEL, '9');
+  await pickValue('Date', '2026-12-11');
+  await pressControl('Save');
+  expect(app.dialogs.confirm).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringContaining('125% more than Miso’s next weigh-in') }),
+  );
+});
+
 test('invalid text stays in the field, with the accepted range', async () => {
   await openLogWeight();
   await enterText(WEIGHT_LABEL, '4kg2');

@@ -46,13 +46,19 @@ export function WeightEditor({ cat, entry }: { cat: Cat; entry: WeightEntry | nu
     weightContext && weightKg ? describeWeightResult({ cat, weightKg, unit, today, ...weightContext }) : null;
 
   async function saveEntry(input: WeightInput): SubmitResult {
-    const { previous } = await services.database.read((reader) =>
+    const { previous, next } = await services.database.read((reader) =>
       getAdjacentWeightEntries(reader, cat.id, input.date, entry),
     );
+    const neighbor = previous ?? next;
     const confirmation =
-      previous &&
+      neighbor &&
       input.weightKg !== entry?.weightKg &&
-      createLargeChangeConfirmation(cat, previous.weightKg, input.weightKg, unit);
+      createLargeChangeConfirmation(
+        cat,
+        { weightKg: neighbor.weightKg, position: previous ? 'previous' : 'next' },
+        input.weightKg,
+        unit,
+      );
     if (confirmation && !(await services.dialogs.confirm(confirmation))) return 'cancelled';
     await (entry ? updateWeightEntry(services, entry, input) : logWeight(services, cat.id, input));
   }
