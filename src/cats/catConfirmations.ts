@@ -1,6 +1,7 @@
 import type { Confirmation } from '../services/dialogs';
-import { formatWeight, type WeightUnit } from '../utils/units';
+import type { WeightUnit } from '../utils/units';
 import { createLargeChangeConfirmation } from '../weight/weightChange';
+import { formatPreciseWeight } from '../weight/weightText';
 import type { Cat } from './cat';
 import type { CatInput } from './catCommands';
 import { isPlanEdited, isTargetFarBelow } from './targetWeight';
@@ -38,7 +39,7 @@ export function listSaveConfirmations(
     isTargetFarBelow(targetWeightKg, weightKg)
   ) {
     confirmations.push({
-      title: `Set the target to ${formatWeight(targetWeightKg, unit)}?`,
+      title: `Set the target to ${formatPreciseWeight(targetWeightKg, unit)}?`,
       message: `That is under 70% of ${name}’s current weight. Vets usually plan a loss this large in stages.`,
       confirmLabel: 'Set target',
       cancelLabel: 'Go back',

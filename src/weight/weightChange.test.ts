@@ -24,6 +24,13 @@ test('a kitten that was lighter before its next weigh-in has grown', () => {
   expect(createConfirmation(KITTEN, 1.2, 1, 'next').message).toContain('Fast growth is normal');
 });
 
+test('the confirmation shows both weights as they were typed', () => {
+  expect(createConfirmation(KITTEN, 0.35, 0.42)).toMatchObject({
+    title: 'Save 0.42 kg?',
+    message: expect.stringContaining('20% more than Pixel’s previous weigh-in of 0.35 kg'),
+  });
+});
+
 test('4.04 to 3.96 kg reads "Down 80 g"', () => {
   const previous = { date: '2027-01-03', weightKg: 4.04 };
   expect(describeWeightChange(previous, 3.96, 'kg', '2027-01-10')).toBe('Down 80 g since Jan 3');

@@ -2,8 +2,9 @@ import type { CatProfile } from '../cats/cat';
 import type { Confirmation } from '../services/dialogs';
 import { formatShortDate } from '../utils/dateFormat';
 import type { LocalDate } from '../utils/localDate';
-import { formatWeight, formatWeightDifference, toGrams, type WeightUnit } from '../utils/units';
+import { formatWeightDifference, toGrams, type WeightUnit } from '../utils/units';
 import type { Reading } from './reading';
+import { formatPreciseWeight } from './weightText';
 
 const LARGE_CHANGE_PERCENT = 10;
 
@@ -49,8 +50,8 @@ export function createLargeChangeConfirmation(
       ? 'Fast growth is normal for a kitten.'
       : ADVICE_BY_POSITION[reference.position];
   return {
-    title: `Save ${formatWeight(weightKg, unit)}?`,
-    message: `That is ${percent}% ${isHeavier ? 'more' : 'less'} than ${cat.name}’s ${reference.position} weigh-in of ${formatWeight(reference.weightKg, unit)}. ${advice}`,
+    title: `Save ${formatPreciseWeight(weightKg, unit)}?`,
+    message: `That is ${percent}% ${isHeavier ? 'more' : 'less'} than ${cat.name}’s ${reference.position} weigh-in of ${formatPreciseWeight(reference.weightKg, unit)}. ${advice}`,
     confirmLabel: 'Save',
     cancelLabel: 'Go back',
   };

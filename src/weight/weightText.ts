@@ -21,6 +21,11 @@ export function toWeightText(weightKg: number | null, unit: WeightUnit): string 
     : String(roundToDigits(convertFromKg(weightKg, unit), INPUT_FRACTION_DIGITS[unit]));
 }
 
+/** "0.42 kg", for a message that compares weights which one decimal could show as equal. */
+export function formatPreciseWeight(weightKg: number, unit: WeightUnit): string {
+  return `${toWeightText(weightKg, unit)} ${unit}`;
+}
+
 function toKgInRange(value: number | null, unit: WeightUnit): number | null {
   if (value === null) return null;
   const weightKg = convertToKg(value, unit);

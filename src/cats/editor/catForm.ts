@@ -7,8 +7,14 @@ import { parseDecimal, parseDecimalOrZero } from '../../utils/decimal';
 import { rejectField } from '../../utils/formSchemas';
 import { shiftMonths, type LocalDate } from '../../utils/localDate';
 import { countCharacters } from '../../utils/text';
-import { formatWeight, type WeightUnit } from '../../utils/units';
-import { describeWeightRange, parseWeightFields, parseWeightKg, toWeightText } from '../../weight/weightText';
+import type { WeightUnit } from '../../utils/units';
+import {
+  describeWeightRange,
+  formatPreciseWeight,
+  parseWeightFields,
+  parseWeightKg,
+  toWeightText,
+} from '../../weight/weightText';
 import {
   GOALS,
   LIFE_STAGES,
@@ -136,7 +142,7 @@ function validateTargetWeight(values: CatFormValues, draft: CatDraft, { unit, st
     return values.targetWeight.trim() === '' ? undefined : describeWeightRange(unit);
   if (!isPlanEdited(draft, stored?.cat) || weightKg === null || !isTargetReached(draft, weightKg))
     return undefined;
-  return `To ${goal} weight, enter a target ${goal === 'lose' ? 'below' : 'above'} the current ${formatWeight(weightKg, unit)}.`;
+  return `To ${goal} weight, enter a target ${goal === 'lose' ? 'below' : 'above'} the current ${formatPreciseWeight(weightKg, unit)}.`;
 }
 
 function validateDraft(values: CatFormValues, draft: CatDraft, options: CatFormOptions): FieldErrors {
