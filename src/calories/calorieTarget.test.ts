@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { GOALS, LIFE_STAGES } from '../cats/cat';
-import { calculateCalorieTarget } from './calorieTarget';
+import { GOALS, LIFE_STAGES } from '../cats/cat';
+import { calculateCalorieTarget, findGoalOfFactor } from './calorieTarget';
 import { classifyIntake } from './intakeStatus';
 import { describeUnusualTarget } from './targetWording';
 
@@ -90,4 +91,13 @@ test.each([
   [264.1, 'over'],
 ])('%d of 240 kcal is %s', (kcalEaten, expected) => {
   expect(classifyIntake(kcalEaten, 240)).toBe(expected);
+});
+
+test.each(GOALS)('every factor of the goal %s identifies that goal', (goal) => {
+  for (const lifeStage of LIFE_STAGES) {
+    for (const neutered of [true, false]) {
+      const { factor } = calculateCalorieTarget({ goal, lifeStage, neutered, weightKg: 4 });
+      expect(findGoalOfFactor(factor)).toBe(goal);
+    }
+  }
 });

@@ -1,4 +1,4 @@
-import type { CatProfile } from '../cats/cat';
+import type { CatProfile, Goal } from '../cats/cat';
 import { roundToDigits } from '../utils/decimal';
 
 export type CalorieInput = Pick<
@@ -26,6 +26,12 @@ function calculateFactor({ lifeStage, neutered, goal }: CalorieInput): number {
   if (goal === 'lose') return LOSE_FACTOR;
   const factor = lifeStage === 'adult' && !neutered ? INTACT_ADULT_FACTOR : LIFE_STAGE_FACTORS[lifeStage];
   return goal === 'gain' ? roundToDigits(factor * GAIN_MULTIPLIER, 2) : factor;
+}
+
+/** Returns the goal that produced `factor`. No two goals share a factor. */
+export function findGoalOfFactor(factor: number): Goal {
+  if (factor === LOSE_FACTOR) return 'lose';
+  return [...Object.values(LIFE_STAGE_FACTORS), INTACT_ADULT_FACTOR].includes(factor) ? 'maintain' : 'gain';
 }
 
 export function calculateCalorieTarget(input: CalorieInput): CalorieTarget {

@@ -62,6 +62,31 @@ test('a goal change is recorded with its date', async () => {
   expect(await read(listGoalChanges)).toEqual([{ date: TODAY, goal: 'gain' }]);
 });
 
+test.each([
+  ['maintain', 'gain'],
+  ['lose', 'maintain'],
+  ['gain', 'lose'],
+])('returning to %s from %s on the same day leaves no goal change', async (goal, temporaryGoal) => {
+  const { edit, read } = await createFixture({ goal });
+  await edit({ goal: temporaryGoal });
+  await edit({ goal });
+  expect(await read(listGoalChanges)).toEqual([]);
+});
+
+test('returning to a goal on a later day records both changes', async () => {
+  const { context, edit, read } = await createFixture();
+  await edit({ goal: 'gain' });
+  context.clock.setTime('2027-01-11T08:00:00');
+  await edit({ goal: 'maintain' });
+  expect((await read(listGoalChanges)).map(({ goal }) => goal)).toEqual(['gain', 'maintain']);
+});
+
+test('a goal edited on the first day of the cat is not a change', async () => {
+  const { edit, read } = await createFixture({ weighIns: [{ daysAgo: 0, weightKg: 4 }] });
+  await edit({ goal: 'gain' });
+  expect(await read(listGoalChanges)).toEqual([]);
+});
+
 test('a target set after the device date moved backwards still applies the next day', async () => {
   const { context, edit, getKcal } = await createFixture();
   await edit({ kcalOverride: 200 });

@@ -8,7 +8,8 @@ import { toLocalDate } from '../utils/localDate';
 import { createWeightEntry } from '../weight/weightEntry';
 import { getLatestWeightEntry } from '../weight/weightRepository';
 import type { Cat, CatProfile } from './cat';
-import { listCats, setGoalChange } from './catRepository';
+import { listCats } from './catRepository';
+import { recordGoalChange } from './goalHistory';
 import { SELECTED_CAT_ID } from './selectedCat';
 import { writeForCat } from './writeForCat';
 
@@ -26,7 +27,7 @@ async function applyChanges(context: DataContext, transaction: Transaction, cat:
   const changedCat = { ...cat, ...changes };
   await transaction.updateRow('cats', cat.id, changes);
   if (changedCat.goal !== cat.goal)
-    await setGoalChange(transaction, cat.id, { date: today, goal: changedCat.goal });
+    await recordGoalChange(transaction, cat.id, { date: today, goal: changedCat.goal });
   await recalculateTarget(transaction, changedCat, today);
 }
 
