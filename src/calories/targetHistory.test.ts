@@ -126,3 +126,26 @@ test('a life stage change that keeps the target leaves no notice', async () => {
   await advanceLifeStages(context.database, '2027-01-11');
   expect(await read(getLifeStageNotice)).toBeNull();
 });
+
+describe('the notice of the first birthday', () => {
+  async function getNoticeAfterEdit(changes) {
+    const { context, edit, read } = await createFixture({ birthDate: '2026-01-11' });
+    context.clock.setTime('2027-01-11T08:00:00');
+    await advanceLifeStages(context.database, '2027-01-11');
+    await edit({ lifeStage: 'adult', ...changes });
+    return read(getLifeStageNotice);
+  }
+
+  test.each([
+    { birthDate: '2026-04-11', lifeStage: 'kitten' },
+    { lifeStage: 'postNeuter', lifeStageManual: true },
+    { goal: 'gain' },
+    { kcalOverride: 200 },
+  ])('is deleted by the edit %j', async (changes) => {
+    expect(await getNoticeAfterEdit(changes)).toBeNull();
+  });
+
+  test('stays after a change of name', async () => {
+    expect(await getNoticeAfterEdit({ name: 'Mochi' })).toEqual({ previousKcal: 495, currentKcal: 240 });
+  });
+});

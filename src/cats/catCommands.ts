@@ -10,6 +10,7 @@ import { getLatestWeightEntry } from '../weight/weightRepository';
 import type { Cat, CatProfile } from './cat';
 import { listCats } from './catRepository';
 import { recordGoalChange } from './goalHistory';
+import { deleteLifeStageNotice, getLifeStageNotice } from './lifeStageChanges';
 import { SELECTED_CAT_ID } from './selectedCat';
 import { writeForCat } from './writeForCat';
 
@@ -28,7 +29,11 @@ async function applyChanges(context: DataContext, transaction: Transaction, cat:
   await transaction.updateRow('cats', cat.id, changes);
   if (changedCat.goal !== cat.goal)
     await recordGoalChange(transaction, cat.id, { date: today, goal: changedCat.goal });
-  await recalculateTarget(transaction, changedCat, today);
+  const kcalTarget = await recalculateTarget(transaction, changedCat, today);
+  const notice = await getLifeStageNotice(transaction, cat.id);
+  if (notice && (changedCat.lifeStage !== cat.lifeStage || kcalTarget !== notice.currentKcal)) {
+    await deleteLifeStageNotice(transaction, cat.id);
+  }
 }
 
 /** Creates the cat with its first weigh-in and target, and selects it. */

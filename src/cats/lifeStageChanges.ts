@@ -38,8 +38,10 @@ export function getLifeStageNotice(reader: Reader, catId: string): Promise<LifeS
   return reader.getFirst('SELECT previousKcal, currentKcal FROM lifeStageNotices WHERE catId = ?', [catId]);
 }
 
-export async function dismissLifeStageNotice(database: Database, catId: string): Promise<void> {
-  await database.write((transaction) =>
-    transaction.run('DELETE FROM lifeStageNotices WHERE catId = ?', [catId]),
-  );
+export async function deleteLifeStageNotice(transaction: Transaction, catId: string): Promise<void> {
+  await transaction.run('DELETE FROM lifeStageNotices WHERE catId = ?', [catId]);
+}
+
+export function dismissLifeStageNotice(database: Database, catId: string): Promise<void> {
+  return database.write((transaction) => deleteLifeStageNotice(transaction, catId));
 }
