@@ -44,6 +44,27 @@ test('an error clears when the field that caused it changes', async () => {
   expect(screen.queryByText(/enter a target below/)).toBeNull();
 });
 
+describe('the footer after a failed Save', () => {
+  async function saveWithoutChoices() {
+    await renderApp({ url: '/cat-editor', cats: [] });
+    await enterText('Name', 'Miso');
+    await enterText('Years', '4');
+    await enterText('Current weight in kg', '4');
+    await pressControl('Save');
+  }
+
+  test('names the first invalid field', async () => {
+    await saveWithoutChoices();
+    expect(screen.getByText('Check “Sex” and the other marked fields.')).toBeOnTheScreen();
+  });
+
+  test('names the next field once the first is corrected', async () => {
+    await saveWithoutChoices();
+    await chooseOption('Female');
+    expect(screen.getByText('Check “Neutered or spayed” above.')).toBeOnTheScreen();
+  });
+});
+
 test('a changed current weight is logged as a new weigh-in', async () => {
   const app = await openEditor();
   await enterText('Current weight in kg', '4.2');

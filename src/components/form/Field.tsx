@@ -4,12 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { useAnnouncement } from '../useAnnouncement';
+import { useInvalidFieldLabel } from './invalidFieldLabels';
 
 type Props = PropsWithChildren<{ label?: string; hint?: string; error?: string }>;
 
 /** A label above a control, and its error or hint below. */
 export function Field({ label, hint, error, children }: Props) {
   useAnnouncement(error);
+  useInvalidFieldLabel(error ? label : undefined);
   return (
     <View style={styles.field}>
       {label ? (

@@ -8,6 +8,7 @@ import { Button } from '../Button';
 import { closeScreen } from '../closeScreen';
 import { Notice } from '../Notice';
 import { Sheet, type SheetProps } from '../Sheet';
+import { describeInvalidFields, InvalidFieldLabelsContext } from './invalidFieldLabels';
 import { useDiscardGuard } from './useDiscardGuard';
 
 const SAVE_FAILURE_MESSAGE = 'This could not be saved. What you entered is still here, so you can try again.';
@@ -45,6 +46,7 @@ export function FormSheet<Values extends FieldValues, Output>({
   const { isDirty, errors } = useFormState({ control: form.control });
   const [status, setStatus] = useState<'editing' | 'submitting' | 'done'>('editing');
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
+  const [invalidLabels, setInvalidLabels] = useState<string[]>([]);
   // A second tap can arrive before `status` has rendered.
   const isLockedRef = useRef(false);
 
@@ -79,12 +81,13 @@ export function FormSheet<Values extends FieldValues, Output>({
     return form.handleSubmit((output) => submit(() => onSave(output), fallbackMessage))();
   }
 
+  const errorCount = Object.keys(errors).length;
   const footer = (
     <>
       {failureMessage ? <Notice tone="danger">{failureMessage}</Notice> : null}
-      {Object.keys(errors).length > 0 ? (
+      {errorCount > 0 ? (
         <AppText isCentered variant="control" color="danger">
-          Check the fields marked above.
+          {describeInvalidFields(invalidLabels, errorCount)}
         </AppText>
       ) : (
         summary
@@ -100,7 +103,7 @@ export function FormSheet<Values extends FieldValues, Output>({
 
   return (
     <Sheet {...sheetProps} footer={footer}>
-      {children}
+      <InvalidFieldLabelsContext value={setInvalidLabels}>{children}</InvalidFieldLabelsContext>
       {deleteAction && (
         <Button
           variant="danger"
