@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { GOALS, LIFE_STAGES } from '../cats/cat';
-import { GOALS, LIFE_STAGES } from '../cats/cat';
 import { calculateCalorieTarget, findGoalOfFactor } from './calorieTarget';
 import { classifyIntake } from './intakeStatus';
 import { describeUnusualTarget } from './targetWording';

@@ -2,6 +2,7 @@ import { seedCat } from '../../dev/scenarios/seedCat';
 import { createTestContext } from '../../test/createTestContext';
 import { openTestConnection } from '../../test/fakes/sqlite';
 import { listCats } from '../cats/catRepository';
+import { openDatabase } from './database';
 import { migrateDatabase, NewerDatabaseError } from './migrate';
 
 const CREATE_TABLE = 'CREATE TABLE notes (text TEXT); INSERT INTO notes VALUES (1)';
