@@ -25,6 +25,11 @@ export function sliceByDate<Item extends { date: LocalDate }>(
   return items.slice(Math.max(0, startIndex - margin), endIndex + margin);
 }
 
+/** Keeps the newest of `entries` on each date, in date order. `entries` is newest first. */
+export function keepNewestPerDate<Item extends { date: LocalDate }>(entries: readonly Item[]): Item[] {
+  return entries.filter(({ date }, index) => date !== entries[index - 1]?.date).reverse();
+}
+
 /** Returns the index of the point that is horizontally nearest to `x`. `points` is in ascending x order. */
 export function findNearestIndex(points: readonly Point[], x: number): number {
   const index = findFirstIndex(points, (point) => point.x >= x);

@@ -12,16 +12,10 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { GUTTER, SPACING } from '../theme/tokens';
 import { MAX_NOTE_LENGTH } from '../utils/formSchemas';
 import { countCharacters } from '../utils/text';
-import { CHART_RANGES, RANGE_NAMES } from '../weight/chart/ranges';
+import { RANGE_OPTIONS } from '../weight/chart/ranges';
 import { formatPeriod } from './periodText';
 import type { ReportInput } from './reportCommands';
 import { getPresetPeriod, type PeriodLimits, type ReportFormValues } from './reportForm';
-
-const RANGE_OPTIONS = CHART_RANGES.map((range) => ({
-  value: range,
-  label: range,
-  accessibilityLabel: `${range}, ${RANGE_NAMES[range].toLowerCase()}`,
-}));
 
 type Props = { form: UseFormReturn<ReportFormValues, unknown, ReportInput>; limits: PeriodLimits };
 

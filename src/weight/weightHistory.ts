@@ -1,3 +1,4 @@
+import { keepNewestPerDate } from '../charts/series';
 import type { Reader } from '../database/statements';
 import { estimateTrend, type Trend } from './trend';
 import type { WeightEntry } from './weightEntry';
@@ -11,13 +12,8 @@ export type WeightHistory = {
   trend: Trend;
 };
 
-/** Keeps the newest entry of each date, in date order. `entries` is newest first. */
-function toReadings(entries: readonly WeightEntry[]): WeightEntry[] {
-  return entries.filter(({ date }, index) => date !== entries[index - 1]?.date).reverse();
-}
-
 export async function loadWeightHistory(reader: Reader, catId: string): Promise<WeightHistory> {
   const entries = await listWeightEntries(reader, catId);
-  const readings = toReadings(entries);
+  const readings = keepNewestPerDate(entries);
   return { entries, readings, trend: estimateTrend(readings) };
 }

@@ -1,18 +1,16 @@
-import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View, type AccessibilityActionEvent } from 'react-native';
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { clampValue } from '../../charts/plot';
+import { SelectableChart } from '../../charts/SelectableChart';
+import { usePointSelection } from '../../charts/usePointSelection';
 import { useToday } from '../../services/useToday';
 import { GUTTER, SPACING } from '../../theme/tokens';
 import { formatFullDate } from '../../utils/dateFormat';
-import { ScrubArea } from '../../weight/chart/ScrubArea';
 import type { BcsEntry } from '../bcsEntry';
 import { describeScore } from '../scoreDescriptions';
-import { buildScoreChartGeometry, type ScoreChartGeometry } from './geometry';
+import { buildScoreChartGeometry } from './geometry';
 import { ScoreLegend, ScorePlot } from './ScorePlot';
 import { ScoreReadout } from './ScoreReadout';
-
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** The chart and the readout of its selected score. New geometry resets the selection to the latest. */
 export function ScoreOverview({ entries }: { entries: readonly BcsEntry[] }) {
@@ -22,37 +20,25 @@ export function ScoreOverview({ entries }: { entries: readonly BcsEntry[] }) {
     () => buildScoreChartGeometry({ entries, today, width: windowWidth - 2 * GUTTER, fontScale }),
     [entries, today, windowWidth, fontScale],
   );
-  const [selection, setSelection] = useState<{ geometry: ScoreChartGeometry; index: number }>();
-  const selectIndex = useCallback((index: number) => setSelection({ geometry, index }), [geometry]);
+  const { selectedIndex, selectIndex } = usePointSelection(geometry.points);
 
   const lastIndex = geometry.points.length - 1;
-  const cursorIndex = selection?.geometry === geometry ? selection.index : lastIndex;
+  const cursorIndex = selectedIndex ?? lastIndex;
   const cursor = geometry.points[cursorIndex];
   if (!cursor) return null;
-
-  function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectIndex(clampValue(cursorIndex + step, [0, lastIndex]));
-  }
 
   return (
     <View style={styles.overview}>
       <ScoreReadout entry={cursor.entry} isLatest={cursorIndex === lastIndex} />
-      <View
-        accessible
-        // iOS does not map role="slider" to the adjustable trait.
-        accessibilityRole="adjustable"
-        aria-label="Chart of body condition scores"
-        aria-valuemin={0}
-        aria-valuemax={lastIndex}
-        aria-valuenow={cursorIndex}
-        aria-valuetext={`${describeScore(cursor.entry.score)}, ${formatFullDate(cursor.entry.date)}`}
-        accessibilityActions={STEP_ACTIONS}
-        onAccessibilityAction={stepSelection}
+      <SelectableChart
+        label="Chart of body condition scores"
+        points={geometry.points}
+        cursorIndex={cursorIndex}
+        cursorText={`${describeScore(cursor.entry.score)}, ${formatFullDate(cursor.entry.date)}`}
+        onSelect={selectIndex}
       >
         <ScorePlot geometry={geometry} cursor={cursor} isSelected={cursorIndex !== lastIndex} />
-        <ScrubArea points={geometry.points} onSelect={selectIndex} />
-      </View>
+      </SelectableChart>
       <ScoreLegend />
     </View>
   );

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 
 import { ChartAxes } from '../../charts/ChartAxes';
+import { getChartStyles } from '../../charts/chartStyles';
 import type { Point } from '../../charts/plot';
 import { AppText } from '../../components/AppText';
 import { SPACING } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { getChartStyles } from '../../weight/chart/chartStyles';
 import { IDEAL_SCORE } from '../score';
 import type { ScoreChartGeometry } from './geometry';
 

@@ -9,7 +9,7 @@ import {
   getTimeAxisHeight,
   type Point,
 } from '../../charts/plot';
-import { downsamplePoints } from '../../charts/series';
+import { downsamplePoints, keepNewestPerDate } from '../../charts/series';
 import { estimateTextWidth } from '../../charts/textWidth';
 import { buildTimeTicks, createTimeScale, type DateWindow } from '../../charts/timeAxis';
 import { shiftDays, type LocalDate } from '../../utils/localDate';
@@ -75,10 +75,11 @@ export function buildScoreChartGeometry({
   const getX = createTimeScale(dateWindow, [plot.left + PLOT_INSET, plot.right - PLOT_INSET]);
   const getY = createLinearScale([MIN_SCORE - 0.5, MAX_SCORE + 0.5], [plot.bottom, plot.top]);
 
-  const points = entries
-    .filter(({ date }, index) => date !== entries[index - 1]?.date)
-    .map((entry) => ({ entry, x: getX(entry.date), y: getY(entry.score) }))
-    .reverse();
+  const points = keepNewestPerDate(entries).map((entry) => ({
+    entry,
+    x: getX(entry.date),
+    y: getY(entry.score),
+  }));
   const hasDots = points.length * MIN_DOT_SPACING <= plot.right - plot.left;
   const bandTop = getY(IDEAL_SCORE + 0.5);
 

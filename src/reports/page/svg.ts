@@ -1,7 +1,7 @@
 import { buildGridPath, listAxisTexts, type Axes, type ChartText } from '../../charts/axes';
+import { getChartStyles } from '../../charts/chartStyles';
 import { roundCoordinate } from '../../charts/plot';
 import { LIGHT_COLORS } from '../../theme/tokens';
-import { getChartStyles } from '../../weight/chart/chartStyles';
 import { markup, type Markup } from './markup';
 
 /** Presentation attributes under the camel-case names that react-native-svg uses. */

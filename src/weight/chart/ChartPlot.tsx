@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { ChartAxes } from '../../charts/ChartAxes';
+import { getChartStyles } from '../../charts/chartStyles';
 import { FONTS } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
-import { getChartStyles } from './chartStyles';
 import type { WeightChartGeometry } from './geometry';
 import type { ChartRange } from './ranges';
 import { RangeTransition } from './RangeTransition';

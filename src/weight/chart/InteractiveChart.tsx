@@ -1,9 +1,9 @@
-import { useCallback, useState, type ReactNode } from 'react';
-import { View, type AccessibilityActionEvent } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { Cat } from '../../cats/cat';
-import { clampValue } from '../../charts/plot';
+import { SelectableChart } from '../../charts/SelectableChart';
 import { findFirstIndex } from '../../charts/series';
+import { usePointSelection } from '../../charts/usePointSelection';
 import { useToday } from '../../services/useToday';
 import { useWeightUnit } from '../../settings/useWeightUnit';
 import type { WeightHistory } from '../weightHistory';
@@ -11,11 +11,8 @@ import { ChartCursor } from './ChartCursor';
 import { ChartReadout } from './ChartReadout';
 import { buildLatestReadout, buildPointReadout, describeReadout } from './chartText';
 import type { WeightChartGeometry } from './geometry';
-import { ScrubArea } from './ScrubArea';
 import { classifyPace } from './summary';
 import { describePace } from './summaryText';
-
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
   cat: Cat;
@@ -32,10 +29,7 @@ export function InteractiveChart({ cat, history, chart, rangeControl, plot }: Pr
   const unit = useWeightUnit();
   const today = useToday();
   const geometry = chart?.geometry;
-  const [selection, setSelection] = useState<{ geometry: typeof geometry; index: number } | null>(null);
-  const selectIndex = useCallback((index: number) => setSelection({ geometry, index }), [geometry]);
-
-  const selectedIndex = selection && selection.geometry === geometry ? selection.index : null;
+  const { selectedIndex, selectIndex, clearSelection } = usePointSelection(geometry?.points);
   const points = geometry?.points ?? [];
   const cursorIndex = selectedIndex ?? points.length - 1;
   const point = points[cursorIndex];
@@ -48,37 +42,26 @@ export function InteractiveChart({ cat, history, chart, rangeControl, plot }: Pr
     return buildPointReadout({ ...point, note: entry?.note ?? null }, { unit, today });
   }
 
-  function stepSelection({ nativeEvent }: AccessibilityActionEvent) {
-    const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    selectIndex(clampValue(cursorIndex + step, [0, points.length - 1]));
-  }
-
   const readout = buildReadout();
   return (
     <>
       <ChartReadout
         cat={cat}
         readout={readout}
-        onClear={selectedIndex === null ? undefined : () => setSelection(null)}
+        onClear={selectedIndex === null ? undefined : clearSelection}
       />
       {rangeControl}
       {chart && point && (
-        <View
-          accessible
-          // iOS does not map role="slider" to the adjustable trait.
-          accessibilityRole="adjustable"
-          aria-label={chart.description}
-          aria-valuemin={0}
-          aria-valuemax={points.length - 1}
-          aria-valuenow={cursorIndex}
-          aria-valuetext={describeReadout(readout, unit)}
-          accessibilityActions={STEP_ACTIONS}
-          onAccessibilityAction={stepSelection}
+        <SelectableChart
+          label={chart.description}
+          points={points}
+          cursorIndex={cursorIndex}
+          cursorText={describeReadout(readout, unit)}
+          onSelect={selectIndex}
         >
           {plot}
           <ChartCursor point={point} plot={chart.geometry.plot} isSelected={selectedIndex !== null} />
-          <ScrubArea points={points} onSelect={selectIndex} />
-        </View>
+        </SelectableChart>
       )}
     </>
   );

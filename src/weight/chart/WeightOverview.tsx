@@ -21,18 +21,12 @@ import { describeChart, EMPTY_CHART_TITLE, getEmptyChartHint } from './chartText
 import { buildWeightChartGeometry } from './geometry';
 import { InteractiveChart } from './InteractiveChart';
 import { listChartMarkers } from './markers';
-import { CHART_RANGES, chooseDefaultRange, getRangeWindow, RANGE_NAMES, type ChartRange } from './ranges';
+import { chooseDefaultRange, getRangeWindow, RANGE_OPTIONS, type ChartRange } from './ranges';
 import { SummaryFigures } from './SummaryFigures';
 import { buildSummaryFigures } from './summaryText';
 
 /** The height of the drawing is a fixed part plus a part that grows with its labels. */
 const CHART_HEIGHT = { fixed: 196, perFontPoint: 5 };
-
-const RANGE_OPTIONS = CHART_RANGES.map((range) => ({
-  value: range,
-  label: range,
-  accessibilityLabel: `${range}, ${RANGE_NAMES[range].toLowerCase()}`,
-}));
 
 /** The readout, the range control, the chart and its figures. */
 export function WeightOverview({ cat, history }: { cat: Cat; history: WeightHistory }) {

@@ -15,6 +15,12 @@ export const RANGE_NAMES: Record<ChartRange, string> = {
   All: 'All time',
 };
 
+export const RANGE_OPTIONS = CHART_RANGES.map((range) => ({
+  value: range,
+  label: range,
+  accessibilityLabel: `${range}, ${RANGE_NAMES[range].toLowerCase()}`,
+}));
+
 /** Returns the dates that `range` covers. */
 export function getRangeWindow(
   range: ChartRange,

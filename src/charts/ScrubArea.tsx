@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { Point } from '../../charts/plot';
-import { findNearestIndex } from '../../charts/series';
-import { useServices } from '../../services/ServicesContext';
+import { useServices } from '../services/ServicesContext';
+import type { Point } from './plot';
+import { findNearestIndex } from './series';
 
 /** A touch that first moves this far horizontally scrubs; one that first moves vertically scrolls. */
 const DRAG_THRESHOLD = 6;

@@ -1,6 +1,6 @@
 type Palette = Record<'background' | 'primary' | 'accent' | 'chartPoint' | 'outline', string>;
 
-/** The SVG attributes of each path of the geometry, shared by the chart and its legend. */
+/** The SVG attributes of each kind of mark, shared by the charts, their legends and the report. */
 export function getChartStyles(colors: Palette) {
   const line = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
   return {
