@@ -16,6 +16,7 @@ import {
   pickValue,
   pressControl,
   renderApp,
+  resumeApp,
   selectRows,
 } from '../../test/renderApp';
 import { SELECTED_CAT_ID } from '../cats/selectedCat';
@@ -142,6 +143,19 @@ describe('BCS tab', () => {
     await pressControl('Save');
 
     expect(screen.getByLabelText('5 of 9, Ideal, Sun, Jan 3, Less padding')).toBeOnTheScreen();
+  });
+
+  it('saves an entry whose date has become tomorrow after a flight west', async () => {
+    const app = await renderTab();
+    await resumeApp(app, '2027-01-02T22:00:00');
+
+    await pressControl(/Less padding/);
+    await chooseOption('5 of 9, Ideal');
+    await pressControl('Save');
+
+    expect(await selectEntries(app)).toContainEqual(
+      expect.objectContaining({ date: '2027-01-03', score: 5 }),
+    );
   });
 
   it('deletes an entry with its swipe action', async () => {

@@ -1,5 +1,6 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 
 import { RENDERED_PDF_URI } from '../../test/fakes/pdfPrinter';
 import {
@@ -102,6 +103,17 @@ describe('generating', () => {
     await correctPeriod();
 
     expect(screen.queryByText('Check the fields marked above.')).toBeNull();
+  });
+
+  test('a failure is announced to screen readers', async () => {
+    const app = await renderApp({ url: '/reports' });
+    app.pdfPrinter.renderPdf.mockRejectedValue(new Error('Injected failure'));
+
+    await pressControl('Generate report');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringContaining('The report could not be made.'),
+    );
   });
 
   test('progress shows until the PDF is rendered', async () => {

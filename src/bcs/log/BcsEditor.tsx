@@ -29,7 +29,7 @@ export function BcsEditor({ cat, entry }: { cat: Cat; entry: BcsEntry | null }) 
   const deleteEntry = useDeleteBcsEntry();
   const form = useForm({
     defaultValues: createBcsFormDefaults(entry, today),
-    resolver: zodResolver(createBcsFormSchema(cat.birthDate, today)),
+    resolver: zodResolver(createBcsFormSchema(cat.birthDate, today, entry?.date)),
   });
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'score' });

@@ -34,9 +34,11 @@ export function ScoreDetails({ score, onSelect }: Props) {
           onPress={() => onSelect(score + 1)}
         />
       </View>
-      <AppText role="heading" aria-live="polite" variant="heading" isCentered>
-        {`${score} · ${description.label}`}
-      </AppText>
+      <View accessible role="heading" aria-live="polite">
+        <AppText variant="heading" isCentered>
+          {`${score} · ${description.label}`}
+        </AppText>
+      </View>
       <Checkpoints {...description} />
     </View>
   );

@@ -5,13 +5,13 @@ import { createEntryDateSchema, noteSchema } from '../../utils/formSchemas';
 import type { LocalDate } from '../../utils/localDate';
 import type { BcsEntry } from '../bcsEntry';
 
-export function createBcsFormSchema(birthDate: LocalDate, today: LocalDate) {
+export function createBcsFormSchema(birthDate: LocalDate, today: LocalDate, storedDate?: LocalDate) {
   return z.object({
     score: z
       .number()
       .nullable()
       .pipe(z.number({ message: 'Choose the score that fits best.' })),
-    date: createEntryDateSchema(birthDate, today),
+    date: createEntryDateSchema(birthDate, today, storedDate),
     note: noteSchema,
     photo: photoSchema,
   });

@@ -80,7 +80,7 @@ export function PhotoPager({ entries, initialIndex }: Props) {
           onPress={() => showPhoto(index - 1)}
         />
         {entry && (
-          <View aria-live="polite" style={styles.fill}>
+          <View accessible aria-live="polite" style={styles.fill}>
             <AppText isStrong isCentered>
               {formatFullDate(entry.date)}
             </AppText>
