@@ -37,7 +37,18 @@ function countOverlaps(box: Box, { dots, trendLine }: TargetLabelInput): number 
   return coveredDots.length + coveredSegments.length;
 }
 
-/** Returns the start of the label's baseline, at the spot along the target line that covers the least data. */
+/** Returns the first of `boxes` with the fewest overlaps. */
+function findClearestBox(boxes: readonly Box[], input: TargetLabelInput): Box | undefined {
+  const overlapCounts: number[] = [];
+  for (const box of boxes) {
+    const overlapCount = countOverlaps(box, input);
+    if (overlapCount === 0) return box;
+    overlapCounts.push(overlapCount);
+  }
+  return boxes[overlapCounts.indexOf(Math.min(...overlapCounts))];
+}
+
+/** Returns the start of the label's baseline, at the position along the target line that covers the least data. */
 export function placeTargetLabel(input: TargetLabelInput): Point {
   const { label, targetY, plot, fontSize } = input;
   const width = estimateTextWidth(label, fontSize);
@@ -49,8 +60,7 @@ export function placeTargetLabel(input: TargetLabelInput): Point {
   const candidates = tops.flatMap((top) =>
     lefts.map((left) => ({ left, top, right: left + width, bottom: top + fontSize })),
   );
-  const overlapCounts = candidates.map((box) => countOverlaps(box, input));
-  const box = candidates[overlapCounts.indexOf(Math.min(...overlapCounts))];
+  const box = findClearestBox(candidates, input);
   if (!box) return { x: plot.left, y: targetY };
   // A fifth of the font size lies below the baseline.
   return { x: box.left, y: box.bottom - fontSize / 5 };
