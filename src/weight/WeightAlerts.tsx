@@ -1,17 +1,20 @@
 import { router } from 'expo-router';
+import { useCallback } from 'react';
 
 import type { Cat } from '../cats/cat';
 import { Notice } from '../components/Notice';
 import { useRunAction } from '../components/useRunAction';
+import type { Reader } from '../database/statements';
+import { useQuery } from '../database/useQuery';
 import { usePreference } from '../preferences/usePreference';
 import { useIsCatEditable } from '../premium/useGates';
 import { useServices } from '../services/ServicesContext';
 import { useToday } from '../services/useToday';
 import { useWeightUnit } from '../settings/useWeightUnit';
 import { DISMISSED_DRIFTS } from './notices/dismissedDrifts';
+import { loadGoalEndDates } from './notices/goalEndDates';
 import { selectWeightNotice } from './notices/noticeRules';
 import { describeDrift, describeRapidLoss } from './notices/noticeText';
-import { useGoalChanges } from './useGoalChanges';
 import { useWeightHistory } from './useWeightHistory';
 
 const WEIGH_AGAIN = { label: 'Weigh again', onPress: () => router.navigate('/log-weight') };
@@ -26,15 +29,14 @@ export function WeightAlerts({ cat }: { cat: Cat }) {
   const today = useToday();
   const isEditable = useIsCatEditable(cat);
   const dismissals = usePreference(DISMISSED_DRIFTS);
-  const goalChanges = useGoalChanges(cat.id);
-  const state = useWeightHistory(cat.id);
-  if (state.status !== 'ready' || goalChanges === null) return null;
+  const goalsState = useQuery(useCallback((reader: Reader) => loadGoalEndDates(reader, cat.id), [cat.id]));
+  const historyState = useWeightHistory(cat.id);
+  if (historyState.status !== 'ready' || goalsState.status !== 'ready') return null;
 
-  const goalDate = goalChanges.at(-1)?.date ?? null;
   const notice = selectWeightNotice({
-    ...state.data,
+    ...historyState.data,
     cat,
-    goalDate,
+    goalEndDates: goalsState.data,
     dismissal: dismissals[cat.id] ?? null,
     today,
   });

@@ -8,7 +8,7 @@ function selectKind(readings, { cat = {}, ...overrides } = {}) {
     cat: { birthDate: '2020-01-01', lifeStage: 'adult', goal: 'maintain', ...cat },
     readings,
     trend: estimateTrend(readings),
-    goalDate: null,
+    goalEndDates: {},
     dismissal: null,
     today: SERIES_END_DATE,
     ...overrides,
@@ -59,7 +59,20 @@ describe('the drift notice', () => {
   });
 
   it('ignores a diet that has ended with a change of goal', () => {
-    expect(selectKind(loss, { goalDate: '2026-12-27' })).toBeNull();
+    expect(selectKind(loss, { goalEndDates: { lose: '2026-12-27' } })).toBeNull();
+  });
+
+  it('reports a loss that has continued since the end of a diet', () => {
+    expect(selectKind(loss, { goalEndDates: { lose: '2026-09-01' } })).toBe('loss');
+  });
+
+  it.each([
+    ['maintain', 'gain'],
+    ['gain', 'maintain'],
+  ])('keeps an unplanned loss when the goal changes from %s to %s', (previousGoal, goal) => {
+    expect(selectKind(loss, { cat: { goal }, goalEndDates: { [previousGoal]: SERIES_END_DATE } })).toBe(
+      'loss',
+    );
   });
 
   it('ends when the history is stale', () => {

@@ -6,12 +6,13 @@ import { detectRapidLoss, detectWeightDrift, type RapidLoss, type WeightDrift } 
 import { isHistoryStale } from '../chart/summary';
 import type { Reading } from '../reading';
 import type { Trend } from '../trend';
+import type { GoalEndDates } from './goalEndDates';
 
 /** After this many days without a weigh-in, a weekly rate no longer describes the cat. */
 const RAPID_LOSS_DISPLAY_DAYS = 31;
 /** A dismissed drift returns once the trend has moved this much further. */
 const DRIFT_GROWTH_RATIO = 0.02;
-const INTENDED_DIRECTIONS = { maintain: null, lose: 'loss', gain: 'gain' };
+const GOALS_BY_DIRECTION = { loss: 'lose', gain: 'gain' } as const;
 
 /** `date` is that of the latest reading when the owner dismissed the notice. */
 export type DriftDismissal = { direction: WeightDrift['direction']; date: LocalDate };
@@ -23,23 +24,25 @@ type NoticeInput = {
   cat: Pick<Cat, 'birthDate' | 'lifeStage' | 'goal'>;
   readings: readonly Reading[];
   trend: Trend;
-  /** The date of the latest goal change, if any. */
-  goalDate: LocalDate | null;
+  goalEndDates: GoalEndDates;
   dismissal: DriftDismissal | null;
   today: LocalDate;
 };
 
-/** Looks for a drift only after growth and after the latest goal change, which ends a planned loss or gain. */
-function findUnplannedDrift({ cat, readings, trend, goalDate }: NoticeInput): WeightDrift | null {
-  if (cat.lifeStage === 'kitten') return null;
-  const adulthoodDate = getAdulthoodDate(cat.birthDate);
-  const startDate = goalDate !== null && goalDate > adulthoodDate ? goalDate : adulthoodDate;
+/** Looks for a drift from `startDate` on. If an earlier goal planned part of it, looks again from that goal's end. */
+function findUnplannedDrift(input: NoticeInput, startDate: LocalDate): WeightDrift | null {
+  const { cat, readings, trend, goalEndDates } = input;
   const startIndex = findFirstIndex(readings, ({ date }) => date >= startDate);
   const drift = detectWeightDrift(readings.slice(startIndex), {
     ...trend,
     points: trend.points.slice(startIndex),
   });
-  return drift?.direction === INTENDED_DIRECTIONS[cat.goal] ? null : drift;
+  if (!drift) return null;
+
+  const planningGoal = GOALS_BY_DIRECTION[drift.direction];
+  if (cat.goal === planningGoal) return null;
+  const endDate = goalEndDates[planningGoal];
+  return endDate && endDate > drift.sinceDate ? findUnplannedDrift(input, endDate) : drift;
 }
 
 /** A dismissal covers its own drift until that grows, and no drift that starts later. */
@@ -53,7 +56,7 @@ function isDriftDismissed(drift: WeightDrift, { trend: { points }, dismissal }: 
 
 /** Returns the one notice to show `today`. A rapid loss takes precedence over a drift. */
 export function selectWeightNotice(input: NoticeInput): WeightNotice | null {
-  const { readings, trend, today } = input;
+  const { cat, readings, trend, today } = input;
   const latestDate = readings.at(-1)?.date;
   if (!latestDate || isHistoryStale(latestDate, today)) return null;
 
@@ -61,6 +64,7 @@ export function selectWeightNotice(input: NoticeInput): WeightNotice | null {
   const loss = isRateCurrent ? detectRapidLoss(readings, trend) : null;
   if (loss) return { kind: 'rapidLoss', loss };
 
-  const drift = findUnplannedDrift(input);
+  if (cat.lifeStage === 'kitten') return null;
+  const drift = findUnplannedDrift(input, getAdulthoodDate(cat.birthDate));
   return drift && !isDriftDismissed(drift, input) ? { kind: 'drift', drift, latestDate } : null;
 }
