@@ -17,7 +17,11 @@ export function extractText(html: string): string {
 }
 
 /** Inserts each meal at noon, with a food of its own that has 100 kcal per 100 g. */
-export function seedMeals({ database, clock, createId }: DataContext, catId: string, meals: MealSeed[]) {
+export function seedMealsByKcal(
+  { database, clock, createId }: DataContext,
+  catId: string,
+  meals: MealSeed[],
+) {
   return database.write(async (transaction) => {
     for (const { daysAgo, kcal, food: fields } of meals) {
       const food = buildFood({

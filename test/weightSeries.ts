@@ -11,6 +11,14 @@ export function buildReadings(weightsKg: number[], intervalDays = 7, endDate = S
   }));
 }
 
+/** Converts `weightsKg` to the weigh-ins of a cat seed, at equal intervals, so that the last is today's. */
+export function buildWeighIns(weightsKg: number[], intervalDays = 7) {
+  return weightsKg.map((weightKg, index) => ({
+    daysAgo: intervalDays * (weightsKg.length - 1 - index),
+    weightKg,
+  }));
+}
+
 /** Lists `count` weights from `startKg`, each `stepPercent` above the one before, rounded to the gram. */
 export function listCompoundedWeights(startKg: number, stepPercent: number, count: number): number[] {
   return Array.from(

@@ -8,7 +8,7 @@ import { generateReport } from '../../src/reports/reportCommands';
 import type { PdfPrinter } from '../../src/services/pdfPrinter';
 import { shiftDays } from '../../src/utils/localDate';
 import { createTestContext, type TestContext } from '../../test/createTestContext';
-import { seedMeals } from '../../test/reportFixtures';
+import { seedMealsByKcal } from '../../test/reportFixtures';
 
 const TODAY = '2027-01-10';
 const POINTS_PER_INCH = 72;
@@ -96,7 +96,7 @@ export const REPORT_CASES: Record<string, ReportCase> = {
   'markup in a name, a food and a note': {
     async seedData(context) {
       const cat = await seedCat(context, { name: MARKUP_TEXT });
-      await seedMeals(context, cat.id, [{ daysAgo: 1, kcal: 240, food: { name: '<img src=x>' } }]);
+      await seedMealsByKcal(context, cat.id, [{ daysAgo: 1, kcal: 240, food: { name: '<img src=x>' } }]);
     },
     note: `${MARKUP_TEXT} </p><script>alert(1)</script> &amp;`,
     expectedTexts: [

@@ -21,7 +21,7 @@ async function createFixture() {
   return { context, files: context.files, cat, entry, listEntries, endPremium };
 }
 
-it('lists entries by date, then by creation', async () => {
+test('lists entries by date, then by creation', async () => {
   const { context, cat, listEntries } = await createFixture();
 
   await logBcs(context, cat.id, { ...INPUT, score: 7 });
@@ -30,7 +30,7 @@ it('lists entries by date, then by creation', async () => {
   expect((await listEntries()).map(({ score }) => score)).toEqual([7, 6, 8]);
 });
 
-it('removes the file of a replaced photo', async () => {
+test('removes the file of a replaced photo', async () => {
   const { context, files, entry, listEntries } = await createFixture();
 
   await updateBcsEntry(context, entry, { ...INPUT, photo: { pickedUri: 'file:///cache/second.jpg' } });
@@ -40,7 +40,7 @@ it('removes the file of a replaced photo', async () => {
   expect(files.list('photos')).toEqual([updatedEntry.photoFile]);
 });
 
-it('removes the photo file with its entry', async () => {
+test('removes the photo file with its entry', async () => {
   const { context, files, entry } = await createFixture();
 
   await deleteBcsEntry(context, entry);
@@ -48,7 +48,7 @@ it('removes the photo file with its entry', async () => {
   expect(files.list('photos')).toEqual([]);
 });
 
-it('restores a deleted entry with the content of its photo', async () => {
+test('restores a deleted entry with the content of its photo', async () => {
   const { context, files, entry, listEntries } = await createFixture();
   const originalContent = await files.read('photos', entry.photoFile, 'base64');
 
@@ -58,7 +58,7 @@ it('restores a deleted entry with the content of its photo', async () => {
   expect(await files.read('photos', entry.photoFile, 'base64')).toBe(originalContent);
 });
 
-it('deletes and restores an entry whose photo file is missing', async () => {
+test('deletes and restores an entry whose photo file is missing', async () => {
   const { context, files, entry, listEntries } = await createFixture();
   files.remove('photos', entry.photoFile);
 
@@ -67,14 +67,14 @@ it('deletes and restores an entry whose photo file is missing', async () => {
   expect(await listEntries()).toEqual([entry]);
 });
 
-it('resolves to null for a second deletion', async () => {
+test('resolves to null for a second deletion', async () => {
   const { context, entry } = await createFixture();
   await deleteBcsEntry(context, entry);
 
   expect(await deleteBcsEntry(context, entry)).toBeNull();
 });
 
-it('removes the scores and photo files of a deleted cat', async () => {
+test('removes the scores and photo files of a deleted cat', async () => {
   const { context, files, cat, listEntries } = await createFixture();
 
   await deleteCat(context, cat.id);
@@ -83,14 +83,14 @@ it('removes the scores and photo files of a deleted cat', async () => {
   expect(files.list('photos')).toEqual([]);
 });
 
-it('rejects a new photo without premium', async () => {
+test('rejects a new photo without premium', async () => {
   const { context, cat, endPremium } = await createFixture();
   await endPremium();
 
   await expect(logBcs(context, cat.id, PHOTO_INPUT)).rejects.toThrow('requires the premium entitlement');
 });
 
-it('rejects a score for a read-only cat', async () => {
+test('rejects a score for a read-only cat', async () => {
   const { context } = await createFixture();
   const archivedCat = await seedCat(context, { archived: true });
 

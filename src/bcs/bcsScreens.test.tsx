@@ -22,20 +22,20 @@ import {
 import { SELECTED_CAT_ID } from '../cats/selectedCat';
 
 describe('Log BCS', () => {
-  it('shows nine scores with two views each', async () => {
+  test('shows nine scores with two views each', async () => {
     await openForm();
 
     expect(screen.getAllByRole('radio')).toHaveLength(9);
     expect(screen.getAllByLabelText(/^A cat at score \d, from (above|the side)$/)).toHaveLength(18);
   });
 
-  it('explains that a belly pouch is normal', async () => {
+  test('explains that a belly pouch is normal', async () => {
     await openForm();
 
     expect(screen.getByText(/loose pouch of skin on the belly is normal/)).toBeOnTheScreen();
   });
 
-  it('describes the next score after a step', async () => {
+  test('describes the next score after a step', async () => {
     await openForm();
 
     await chooseOption('5 of 9, Ideal');
@@ -44,7 +44,7 @@ describe('Log BCS', () => {
     expect(screen.getByText('The waist is faint.')).toBeOnTheScreen();
   });
 
-  it('saves the score, date and note', async () => {
+  test('saves the score, date and note', async () => {
     const app = await openForm();
 
     await chooseOption('4 of 9, Lean');
@@ -57,7 +57,7 @@ describe('Log BCS', () => {
     ]);
   });
 
-  it('requires a score', async () => {
+  test('requires a score', async () => {
     await openForm();
 
     await pressControl('Save');
@@ -65,7 +65,7 @@ describe('Log BCS', () => {
     expect(screen.getByText('Choose the score that fits best.')).toBeOnTheScreen();
   });
 
-  it('rejects a future date', async () => {
+  test('rejects a future date', async () => {
     await openForm();
 
     await chooseOption('5 of 9, Ideal');
@@ -75,7 +75,7 @@ describe('Log BCS', () => {
     expect(screen.getByText('Choose today or an earlier date.')).toBeOnTheScreen();
   });
 
-  it('keeps the selection when saving fails', async () => {
+  test('keeps the selection when saving fails', async () => {
     const app = await openForm();
     failStatements(app, /INSERT INTO bcsEntries/);
 
@@ -86,7 +86,7 @@ describe('Log BCS', () => {
     expect(screen.getByRole('radio', { name: '5 of 9, Ideal' })).toBeChecked();
   });
 
-  it('opens from Today, which then shows the score', async () => {
+  test('opens from Today, which then shows the score', async () => {
     await renderApp();
 
     await pressControl('Log BCS');
@@ -96,7 +96,7 @@ describe('Log BCS', () => {
     expect(screen.getByText('BCS 6 of 9')).toBeOnTheScreen();
   });
 
-  it('explains a link to a deleted entry', async () => {
+  test('explains a link to a deleted entry', async () => {
     await renderApp({ url: '/log-bcs?entryId=deleted' });
 
     expect(screen.getByText('This score is not here')).toBeOnTheScreen();
@@ -104,13 +104,13 @@ describe('Log BCS', () => {
 });
 
 describe('BCS tab', () => {
-  it('shows an empty state without scores', async () => {
+  test('shows an empty state without scores', async () => {
     await renderTab({});
 
     expect(screen.getByText('No body condition score yet')).toBeOnTheScreen();
   });
 
-  it('shows an error state if the scores cannot be read', async () => {
+  test('shows an error state if the scores cannot be read', async () => {
     const app = await renderApp();
     failStatements(app, /FROM bcsEntries/);
 
@@ -119,13 +119,13 @@ describe('BCS tab', () => {
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
-  it('draws the latest score', async () => {
+  test('draws the latest score', async () => {
     await renderTab();
 
     expect(screen.getByLabelText('A cat at score 6, from the side')).toBeOnTheScreen();
   });
 
-  it('draws the score that is selected on the chart', async () => {
+  test('draws the score that is selected on the chart', async () => {
     await renderTab();
 
     fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
@@ -135,7 +135,7 @@ describe('BCS tab', () => {
     expect(screen.getByLabelText('A cat at score 7, from the side')).toBeOnTheScreen();
   });
 
-  it('edits an entry on a tap', async () => {
+  test('edits an entry on a tap', async () => {
     await renderTab();
 
     await pressControl(LATEST_ROW);
@@ -145,7 +145,7 @@ describe('BCS tab', () => {
     expect(screen.getByLabelText('5 of 9, Ideal, Sun, Jan 3, Less padding')).toBeOnTheScreen();
   });
 
-  it('saves an entry whose date has become tomorrow after a flight west', async () => {
+  test('saves an entry whose date has become tomorrow after a flight west', async () => {
     const app = await renderTab();
     await resumeApp(app, '2027-01-02T22:00:00');
 
@@ -158,7 +158,7 @@ describe('BCS tab', () => {
     );
   });
 
-  it('deletes an entry with its swipe action', async () => {
+  test('deletes an entry with its swipe action', async () => {
     await renderTab();
 
     await pressControl(DELETE_LATEST);
@@ -166,7 +166,7 @@ describe('BCS tab', () => {
     expect(screen.queryByLabelText(LATEST_ROW)).toBeNull();
   });
 
-  it('deletes an entry from its form', async () => {
+  test('deletes an entry from its form', async () => {
     await renderTab();
 
     await pressControl(LATEST_ROW);
@@ -176,13 +176,13 @@ describe('BCS tab', () => {
     expect(screen.queryByLabelText(LATEST_ROW)).toBeNull();
   });
 
-  it.each([3, 8])('suggests the vet at score %d', async (score) => {
+  test.each([3, 8])('suggests the vet at score %d', async (score) => {
     await renderTab({ scores: [{ daysAgo: 0, score }] });
 
     expect(screen.getByText('Speak to your vet')).toBeOnTheScreen();
   });
 
-  it('opens the cat editor with the ideal weight, without applying it', async () => {
+  test('opens the cat editor with the ideal weight, without applying it', async () => {
     const app = await renderTab({
       weighIns: [{ daysAgo: 0, weightKg: 6.3 }],
       scores: [{ daysAgo: 0, score: 7 }],
@@ -194,7 +194,7 @@ describe('BCS tab', () => {
     expect(await selectRows(app, 'SELECT targetWeightKg FROM cats')).toEqual([{ targetWeightKg: null }]);
   });
 
-  it('withdraws the offer once the ideal weight is the target', async () => {
+  test('withdraws the offer once the ideal weight is the target', async () => {
     await renderTab({ weighIns: [{ daysAgo: 0, weightKg: 6.3 }], scores: [{ daysAgo: 0, score: 7 }] });
 
     await pressControl('Use as target');
@@ -204,7 +204,7 @@ describe('BCS tab', () => {
     expect(screen.queryByText(/Ideal weight/)).toBeNull();
   });
 
-  it('offers no changes for a read-only cat', async () => {
+  test('offers no changes for a read-only cat', async () => {
     await renderApp({
       url: '/bcs',
       cats: [{}, { name: 'Pixel', scores: SCORES }],

@@ -19,34 +19,34 @@ function createWeighIns(earlierKg: number, latestKg: number) {
   ];
 }
 
-it('suggests 5 kg for a 6 kg adult at score 7', async () => {
+test('suggests 5 kg for a 6 kg adult at score 7', async () => {
   expect(await getSuggestion({})).toBe(5);
 });
 
-it('rounds to a tenth of a pound when the unit is lb', async () => {
+test('rounds to a tenth of a pound when the unit is lb', async () => {
   expect(await getSuggestion({}, { unit: 'lb' })).toBe(4.99);
 });
 
-it('suggests nothing at the ideal score', async () => {
+test('suggests nothing at the ideal score', async () => {
   expect(await getSuggestion({}, { score: 5 })).toBeNull();
 });
 
-it('suggests nothing for a kitten', async () => {
+test('suggests nothing for a kitten', async () => {
   expect(await getSuggestion({ birthDate: '2026-04-01' })).toBeNull();
 });
 
-it('suggests nothing from a score given before the first birthday', async () => {
+test('suggests nothing from a score given before the first birthday', async () => {
   expect(await getSuggestion({ birthDate: '2026-01-01' }, { date: '2026-12-01' })).toBeNull();
 });
 
-it('keeps the estimate while the cat loses weight after the score', async () => {
+test('keeps the estimate while the cat loses weight after the score', async () => {
   expect(await getSuggestion({ weighIns: createWeighIns(6, 5.4) }, { date: '2026-11-12' })).toBe(5);
 });
 
-it('uses a later weigh-in if it is nearer to the score', async () => {
+test('uses a later weigh-in if it is nearer to the score', async () => {
   expect(await getSuggestion({ weighIns: createWeighIns(4.8, 6) }, { date: '2027-01-09' })).toBe(5);
 });
 
-it('suggests nothing once the cat has reached the estimate', async () => {
+test('suggests nothing once the cat has reached the estimate', async () => {
   expect(await getSuggestion({ weighIns: createWeighIns(6, 5) }, { date: '2026-11-12' })).toBeNull();
 });

@@ -2,7 +2,7 @@ import { estimateIdealWeightKg, needsVetAdvice, SCORES } from './score';
 import { getScoreLabel } from './scoreDescriptions';
 
 describe('estimateIdealWeightKg', () => {
-  it.each([
+  test.each([
     [5.5, 6, 5],
     [6, 7, 5],
     [7, 8, 5.385],
@@ -11,16 +11,16 @@ describe('estimateIdealWeightKg', () => {
     expect(estimateIdealWeightKg(weightKg, score)).toBe(expectedKg);
   });
 
-  it.each([1, 4, 5])('returns null at score %d', (score) => {
+  test.each([1, 4, 5])('returns null at score %d', (score) => {
     expect(estimateIdealWeightKg(4, score)).toBeNull();
   });
 });
 
-it('suggests the vet at scores 1 to 3 and 8 to 9', () => {
+test('suggests the vet at scores 1 to 3 and 8 to 9', () => {
   expect(SCORES.filter(needsVetAdvice)).toEqual([1, 2, 3, 8, 9]);
 });
 
-it('labels the nine classes in order', () => {
+test('labels the nine classes in order', () => {
   expect(SCORES.map(getScoreLabel)).toEqual([
     'Very thin',
     'Thin',

@@ -8,17 +8,17 @@ describe('sliceByDate', () => {
   const items = ['01', '02', '03', '04', '05'].map((day) => ({ date: `2027-01-${day}` }));
   const window = { from: '2027-01-02', to: '2027-01-03' };
 
-  it('includes both ends of the window', () => {
+  test('includes both ends of the window', () => {
     expect(sliceByDate(items, window)).toEqual(items.slice(1, 3));
   });
 
-  it('adds the neighbours that exist for a margin', () => {
+  test('adds the neighbours that exist for a margin', () => {
     expect(sliceByDate(items, window, 2)).toEqual(items);
   });
 });
 
 describe('findNearestIndex', () => {
-  it.each([
+  test.each([
     [-50, 0],
     [4, 0],
     [6, 1],
@@ -36,12 +36,12 @@ describe('downsamplePoints', () => {
     size: 'max',
   });
 
-  it('leaves sparse points unchanged', () => {
+  test('leaves sparse points unchanged', () => {
     const points = toPoints([3, 1, 2], 10);
     expect(downsamplePoints(points, 3)).toEqual(points);
   });
 
-  it('keeps the extremes and both ends', () => {
+  test('keeps the extremes and both ends', () => {
     const property = fc.property(arbitraryYs, (ys) => {
       const keptYs = downsamplePoints(toPoints(ys, 0.1), 3).map(({ y }) => y);
       const summarize = (values) => [values[0], values.at(-1), Math.min(...values), Math.max(...values)];
@@ -50,7 +50,7 @@ describe('downsamplePoints', () => {
     fc.assert(property);
   });
 
-  it('keeps at most four points a column', () => {
+  test('keeps at most four points a column', () => {
     const property = fc.property(arbitraryYs, (ys) => {
       expect(downsamplePoints(toPoints(ys, 0.01), 3).length).toBeLessThanOrEqual(8);
     });

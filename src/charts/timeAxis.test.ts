@@ -13,18 +13,18 @@ function buildTicks(dayCount, { width = 358, fontSize = 12, to = '2027-01-10' } 
 const listLabels = (ticks) => ticks.map(({ label }) => label);
 
 describe('createTimeScale', () => {
-  it('is proportional to time', () => {
+  test('is proportional to time', () => {
     const scale = createTimeScale({ from: '2027-01-01', to: '2027-01-11' }, [0, 100]);
     expect(['2027-01-01', '2027-01-03', '2027-01-11'].map(scale)).toEqual([0, 20, 100]);
   });
 
-  it('centres a window of one date', () => {
+  test('centres a window of one date', () => {
     expect(createTimeScale({ from: '2027-01-01', to: '2027-01-01' }, [0, 100])('2027-01-01')).toBe(50);
   });
 });
 
 describe('buildTimeTicks', () => {
-  it.each([
+  test.each([
     ['days', 2, ['Jan 8', 'Jan 9', 'Jan 10']],
     ['Mondays', 31, ['Dec 14', 'Dec 21', 'Dec 28', 'Jan 4']],
     ['months', 92, ['Nov', 'Dec', 'Jan']],
@@ -35,15 +35,15 @@ describe('buildTimeTicks', () => {
     expect(listLabels(buildTicks(dayCount))).toEqual(expectedLabels);
   });
 
-  it('uses a coarser interval at 200% text', () => {
+  test('uses a coarser interval at 200% text', () => {
     expect(listLabels(buildTicks(183, { width: 288, fontSize: 24 }))).toEqual(['Sep', 'Nov', 'Jan']);
   });
 
-  it('labels the ends of the window when no interval gives two ticks', () => {
+  test('labels the ends of the window when no interval gives two ticks', () => {
     expect(listLabels(buildTicks(5, { width: 230, fontSize: 24 }))).toEqual(['Jan 5', 'Jan 10']);
   });
 
-  it('keeps at least two labels apart and inside the chart for any window', () => {
+  test('keeps at least two labels apart and inside the chart for any window', () => {
     const arbitraryCase = fc.record({
       dayCount: fc.oneof(fc.integer({ min: 1, max: 400 }), fc.integer({ min: 400, max: 11_000 })),
       endOffset: fc.integer({ min: 0, max: 1500 }),

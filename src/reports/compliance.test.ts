@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { seedCat } from '../../dev/scenarios/seedCat';
 import { createTestContext } from '../../test/createTestContext';
-import { seedMeals } from '../../test/reportFixtures';
+import { seedMealsByKcal } from '../../test/reportFixtures';
 import { updateCat } from '../cats/catCommands';
 import { shiftDays } from '../utils/localDate';
 import { calculateCompliance, toWholePercent } from './compliance';
@@ -79,7 +79,7 @@ describe('compliance from stored meals', () => {
   test('ten days at 240 of 240 kcal stay compliant after the goal changes to Lose', async () => {
     const context = await createTestContext();
     const cat = await seedCat(context, { weighIns: [{ daysAgo: 10, weightKg: 4 }] });
-    await seedMeals(
+    await seedMealsByKcal(
       context,
       cat.id,
       Array.from({ length: 10 }, (_, index) => ({ daysAgo: index + 1, kcal: 240 })),
@@ -96,7 +96,7 @@ describe('compliance from stored meals', () => {
   test('today is left out', async () => {
     const context = await createTestContext();
     const cat = await seedCat(context);
-    await seedMeals(
+    await seedMealsByKcal(
       context,
       cat.id,
       [20, 0].map((daysAgo) => ({ daysAgo, kcal: 80 })),
@@ -111,7 +111,7 @@ describe('compliance from stored meals', () => {
   test('the days before the first meal are left out', async () => {
     const context = await createTestContext();
     const cat = await seedCat(context);
-    await seedMeals(context, cat.id, [{ daysAgo: 3, kcal: 240 }]);
+    await seedMealsByKcal(context, cat.id, [{ daysAgo: 3, kcal: 240 }]);
 
     expect((await loadCompliance(context, cat)).dayCounts).toEqual({
       under: 0,
@@ -133,7 +133,7 @@ describe('compliance from stored meals', () => {
   test('a period in the past includes its first and last day, and no other', async () => {
     const context = await createTestContext();
     const cat = await seedCat(context);
-    await seedMeals(
+    await seedMealsByKcal(
       context,
       cat.id,
       [6, 5, 3, 2].map((daysAgo) => ({ daysAgo, kcal: 240 })),
@@ -147,7 +147,7 @@ describe('compliance from stored meals', () => {
   test('the meals of a day are added up', async () => {
     const context = await createTestContext();
     const cat = await seedCat(context);
-    await seedMeals(
+    await seedMealsByKcal(
       context,
       cat.id,
       [70.1, 70.2, 75.7].map((kcal) => ({ daysAgo: 1, kcal })),
@@ -164,7 +164,7 @@ describe('compliance from stored meals', () => {
       { daysAgo: 0, weightKg: 5 },
     ];
     const cat = await seedCat(context, { weighIns });
-    await seedMeals(context, cat.id, [{ daysAgo: 1, kcal: 240 }]);
+    await seedMealsByKcal(context, cat.id, [{ daysAgo: 1, kcal: 240 }]);
 
     expect((await loadCompliance(context, cat)).logged.meanTargetKcal).toBe(240);
   });

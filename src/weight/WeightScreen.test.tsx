@@ -12,16 +12,13 @@ import {
   pressControl,
   renderApp,
 } from '../../test/renderApp';
-import { listCompoundedWeights } from '../../test/weightSeries';
+import { buildWeighIns, listCompoundedWeights } from '../../test/weightSeries';
 import { setGoalChange } from '../cats/catRepository';
 import * as geometry from './chart/geometry';
 import * as trend from './trend';
 import { logWeight } from './weightCommands';
 
 const EMPTY_TEXT = 'Log another weigh-in to see a trend';
-
-const toWeighIns = (weightsKg, intervalDays = 7) =>
-  weightsKg.map((weightKg, index) => ({ daysAgo: intervalDays * (weightsKg.length - 1 - index), weightKg }));
 
 const SHORT_HISTORY = {
   weighIns: [
@@ -48,7 +45,7 @@ async function dragAcrossChart(xs) {
 afterEach(() => jest.restoreAllMocks());
 
 describe('the empty chart', () => {
-  it('asks for a weigh-in on another day when all are from today', async () => {
+  test('asks for a weigh-in on another day when all are from today', async () => {
     const prepare = (context, [cat]) =>
       logWeight(context, cat.id, { date: '2027-01-10', weightKg: 4.1, note: null });
     await renderWeightTab({}, { prepare });
@@ -57,8 +54,8 @@ describe('the empty chart', () => {
     expect(screen.getByText('The next one needs to be on another day.')).toBeOnTheScreen();
   });
 
-  it('offers All when older weigh-ins exist', async () => {
-    await renderWeightTab({ weighIns: toWeighIns([4, 4], 400) });
+  test('offers All when older weigh-ins exist', async () => {
+    await renderWeightTab({ weighIns: buildWeighIns([4, 4], 400) });
     expect(screen.getByText(EMPTY_TEXT)).toBeOnTheScreen();
 
     await pressControl('Show all');
@@ -68,7 +65,7 @@ describe('the empty chart', () => {
 });
 
 describe('the chart', () => {
-  it('describes the trend, the target and the markers to a screen reader', async () => {
+  test('describes the trend, the target and the markers to a screen reader', async () => {
     const prepare = ({ database }, [cat]) =>
       database.write((transaction) =>
         setGoalChange(transaction, cat.id, { date: '2027-01-05', goal: 'gain' }),
@@ -81,7 +78,7 @@ describe('the chart', () => {
     );
   });
 
-  it('lets a screen reader step back to the first weigh-in and no further', async () => {
+  test('lets a screen reader step back to the first weigh-in and no further', async () => {
     await renderWeightTab(SHORT_HISTORY);
 
     for (let step = 0; step < 3; step += 1) await performChartAction('decrement');
@@ -91,7 +88,7 @@ describe('the chart', () => {
     });
   });
 
-  it('gives one haptic tick for each weigh-in that a drag reaches', async () => {
+  test('gives one haptic tick for each weigh-in that a drag reaches', async () => {
     const app = await renderWeightTab(SHORT_HISTORY);
 
     await dragAcrossChart([2000, 1999, 1, 0]);
@@ -99,7 +96,7 @@ describe('the chart', () => {
     expect(app.haptics.playSelection).toHaveBeenCalledTimes(2);
   });
 
-  it('returns to the latest weigh-in on request', async () => {
+  test('returns to the latest weigh-in on request', async () => {
     await renderWeightTab(SHORT_HISTORY);
     await dragAcrossChart([0]);
 
@@ -108,7 +105,7 @@ describe('the chart', () => {
     expect(screen.getByText('Latest · today')).toBeOnTheScreen();
   });
 
-  it('clears the selection when the range changes', async () => {
+  test('clears the selection when the range changes', async () => {
     await renderWeightTab(SHORT_HISTORY);
     await dragAcrossChart([0]);
 
@@ -117,7 +114,7 @@ describe('the chart', () => {
     expect(screen.getByText('Latest · today')).toBeOnTheScreen();
   });
 
-  it('remembers the range after a restart', async () => {
+  test('remembers the range after a restart', async () => {
     const { services } = await renderWeightTab(SHORT_HISTORY);
     await chooseOption('1Y, past year');
     screen.unmount();
@@ -127,14 +124,14 @@ describe('the chart', () => {
     expect(screen.getByRole('radio', { name: '1Y, past year' })).toBeChecked();
   });
 
-  it('says what the pace needs when weigh-ins are months apart', async () => {
-    await renderWeightTab({ weighIns: toWeighIns([4, 4, 4, 4], 91) });
+  test('says what the pace needs when weigh-ins are months apart', async () => {
+    await renderWeightTab({ weighIns: buildWeighIns([4, 4, 4, 4], 91) });
 
     expect(screen.getByText('Pace needs 3 weigh-ins, 1–8 weeks apart')).toBeOnTheScreen();
   });
 
-  it('shows the figures of a diet', async () => {
-    const weighIns = toWeighIns(listCompoundedWeights(7.5, -1, 27));
+  test('shows the figures of a diet', async () => {
+    const weighIns = buildWeighIns(listCompoundedWeights(7.5, -1, 27));
     await renderWeightTab({ goal: 'lose', targetWeightKg: 5, weighIns });
 
     for (const text of ['Losing about 1% a week', '−1.7 kg', '0.8 kg to lose', 'April 2027']) {
@@ -144,9 +141,9 @@ describe('the chart', () => {
 });
 
 describe('the cost of the chart', () => {
-  it('estimates the trend once for Today, Weight and every range', async () => {
+  test('estimates the trend once for Today, Weight and every range', async () => {
     const estimateTrend = jest.spyOn(trend, 'estimateTrend');
-    await renderApp({ cats: [{ weighIns: toWeighIns(listCompoundedWeights(4, 0.4, 30)) }] });
+    await renderApp({ cats: [{ weighIns: buildWeighIns(listCompoundedWeights(4, 0.4, 30)) }] });
 
     await openTab('Weight');
     await chooseOption('1M, past month');
@@ -155,7 +152,7 @@ describe('the cost of the chart', () => {
     expect(estimateTrend).toHaveBeenCalledTimes(1);
   });
 
-  it('reuses the trend for the vet report', async () => {
+  test('reuses the trend for the vet report', async () => {
     await renderWeightTab(SHORT_HISTORY);
     const estimateTrend = jest.spyOn(trend, 'estimateTrend');
     await openTab('Reports');
@@ -166,7 +163,7 @@ describe('the cost of the chart', () => {
     expect(estimateTrend).not.toHaveBeenCalled();
   });
 
-  it('builds no geometry while scrubbing', async () => {
+  test('builds no geometry while scrubbing', async () => {
     await renderWeightTab(SHORT_HISTORY);
     const buildGeometry = jest.spyOn(geometry, 'buildWeightChartGeometry');
 
@@ -176,12 +173,12 @@ describe('the cost of the chart', () => {
     expect(buildGeometry).not.toHaveBeenCalled();
   });
 
-  it('mounts as many paths for 7,300 weigh-ins as for 3, and few rows', async () => {
+  test('mounts as many paths for 7,300 weigh-ins as for 3, and few rows', async () => {
     await renderWeightTab(SHORT_HISTORY);
     const pathCount = screen.UNSAFE_getAllByType(Path).length;
     screen.unmount();
 
-    await renderWeightTab({ birthDate: '2005-01-01', weighIns: toWeighIns(Array(7300).fill(4), 1) });
+    await renderWeightTab({ birthDate: '2005-01-01', weighIns: buildWeighIns(Array(7300).fill(4), 1) });
     await chooseOption('All, all time');
 
     expect(screen.UNSAFE_getAllByType(Path)).toHaveLength(pathCount);
@@ -190,7 +187,7 @@ describe('the cost of the chart', () => {
 });
 
 describe('the list', () => {
-  it('groups weigh-ins by month, with the change from the previous one', async () => {
+  test('groups weigh-ins by month, with the change from the previous one', async () => {
     await renderWeightTab(SHORT_HISTORY);
 
     expect(screen.getByRole('heading', { name: 'January 2027' })).toBeOnTheScreen();
@@ -198,7 +195,7 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: /Sun, Jan 10/ })).toHaveTextContent(/\+60 g4\.1 kg/);
   });
 
-  it('edits a weigh-in on a tap', async () => {
+  test('edits a weigh-in on a tap', async () => {
     await renderWeightTab(SHORT_HISTORY);
 
     await pressControl(/^Sun, Jan 3/);
@@ -208,7 +205,7 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: /^Sun, Jan 3/ })).toHaveTextContent(/\+70 g/);
   });
 
-  it('removes a deleted weigh-in from the chart until Undo', async () => {
+  test('removes a deleted weigh-in from the chart until Undo', async () => {
     await renderWeightTab(SHORT_HISTORY);
 
     await pressControl('Delete weigh-in of Jan 3, 2027');
@@ -218,7 +215,7 @@ describe('the list', () => {
     expect(getChart()).toHaveAccessibleName(/3 weigh-ins/);
   });
 
-  it('explains why the only weigh-in stays', async () => {
+  test('explains why the only weigh-in stays', async () => {
     await renderWeightTab();
 
     await pressControl('Delete weigh-in of Jan 10, 2027');
@@ -226,7 +223,7 @@ describe('the list', () => {
     expect(screen.getByText(/needs one weigh-in/)).toBeOnTheScreen();
   });
 
-  it('offers a retry when the weigh-ins cannot be loaded', async () => {
+  test('offers a retry when the weigh-ins cannot be loaded', async () => {
     const prepare = async (context) => failStatements(context, /FROM weightEntries/);
     const app = await renderWeightTab(SHORT_HISTORY, { prepare });
     failStatements(app, /^$/);
@@ -240,14 +237,14 @@ describe('the list', () => {
 describe('the notices', () => {
   const DRIFT_TITLE = 'Miso’s weight is creeping up';
 
-  it.each(['/', '/weight'])('shows the caution for 5.00 to 4.85 kg in 7 days at %s', async (url) => {
-    await renderApp({ url, cats: [{ weighIns: toWeighIns([5, 4.85]) }] });
+  test.each(['/', '/weight'])('shows the caution for 5.00 to 4.85 kg in 7 days at %s', async (url) => {
+    await renderApp({ url, cats: [{ weighIns: buildWeighIns([5, 4.85]) }] });
 
     expect(screen.getByText(/Down about 3% a week.*speak to your vet/)).toBeOnTheScreen();
   });
 
-  it('hides a drift on Weight after it is dismissed on Today', async () => {
-    await renderApp({ cats: [{ weighIns: toWeighIns(listCompoundedWeights(4, 0.4, 27)) }] });
+  test('hides a drift on Weight after it is dismissed on Today', async () => {
+    await renderApp({ cats: [{ weighIns: buildWeighIns(listCompoundedWeights(4, 0.4, 27)) }] });
     expect(screen.getByText(DRIFT_TITLE)).toBeOnTheScreen();
 
     await pressControl('Dismiss');

@@ -23,7 +23,7 @@ function renderWithPhotos(options = {}) {
   return renderTab({ scores: SCORES }, { isPremium: true, prepare: attachPhotos, ...options });
 }
 
-it.each([
+test.each([
   ['Take photo', 'camera'],
   ['Choose photo', 'library'],
 ])('%s adds a photo from the %s to the history', async (buttonName, source) => {
@@ -37,7 +37,7 @@ it.each([
   expect(screen.getByRole('button', { name: 'Open photo of Jan 10, score 5' })).toBeOnTheScreen();
 });
 
-it('keeps the photo when the picker is cancelled', async () => {
+test('keeps the photo when the picker is cancelled', async () => {
   const app = await renderWithPhotos();
   app.photoPicker.pickPhoto.mockResolvedValue({ status: 'cancelled' });
 
@@ -48,7 +48,7 @@ it('keeps the photo when the picker is cancelled', async () => {
   expect((await selectEntries(app))[1].photoFile).toBe('6.jpg');
 });
 
-it('explains a denied camera permission', async () => {
+test('explains a denied camera permission', async () => {
   const app = await openForm({ isPremium: true });
   app.photoPicker.pickPhoto.mockResolvedValue({ status: 'denied' });
 
@@ -57,7 +57,7 @@ it('explains a denied camera permission', async () => {
   expect(screen.getByText('The camera is off for Tabbyweight')).toBeOnTheScreen();
 });
 
-it('restores the photo on Undo', async () => {
+test('restores the photo on Undo', async () => {
   const app = await renderWithPhotos();
 
   await pressControl(DELETE_LATEST);
@@ -67,7 +67,7 @@ it('restores the photo on Undo', async () => {
   expect(await app.files.read('photos', '6.jpg', 'utf8')).toBe('photo 6');
 });
 
-it('shows a placeholder for a missing file', async () => {
+test('shows a placeholder for a missing file', async () => {
   await renderWithPhotos();
 
   fireEvent(screen.getByLabelText('Photo of Jan 3'), 'error');
@@ -76,7 +76,7 @@ it('shows a placeholder for a missing file', async () => {
   expect(screen.getByLabelText('Photo not available')).toBeOnTheScreen();
 });
 
-it('pages to an older photo in the viewer', async () => {
+test('pages to an older photo in the viewer', async () => {
   await renderWithPhotos();
 
   await pressControl(LATEST_THUMBNAIL);
@@ -85,13 +85,13 @@ it('pages to an older photo in the viewer', async () => {
   expect(screen.getByText('7 of 9, Overweight')).toBeOnTheScreen();
 });
 
-it('explains a link to a deleted photo', async () => {
+test('explains a link to a deleted photo', async () => {
   await renderWithPhotos({ url: '/bcs-photo?entryId=deleted' });
 
   expect(screen.getByText('This photo is not here')).toBeOnTheScreen();
 });
 
-it('opens the paywall from the form on the free tier', async () => {
+test('opens the paywall from the form on the free tier', async () => {
   await openForm();
 
   await pressControl('Unlock photos');
@@ -99,14 +99,14 @@ it('opens the paywall from the form on the free tier', async () => {
   expect(screen).toHavePathname('/paywall');
 });
 
-it.each(['/bcs', '/bcs-photo?entryId=6'])('hides the photos at %s after a lapse', async (url) => {
+test.each(['/bcs', '/bcs-photo?entryId=6'])('hides the photos at %s after a lapse', async (url) => {
   await renderWithPhotos({ url, isPremium: false });
 
   expect(screen.getByText(/2 photos are kept/)).toBeOnTheScreen();
   expect(screen.queryByLabelText(/photo of/i)).toBeNull();
 });
 
-it('keeps a hidden photo when its entry is edited after a lapse', async () => {
+test('keeps a hidden photo when its entry is edited after a lapse', async () => {
   const app = await renderWithPhotos({ isPremium: false });
 
   await pressControl(LATEST_ROW);

@@ -4,7 +4,7 @@ import { TORSO } from './sideLandmarks';
 import { createSideView } from './sideView';
 import { createTopView } from './topView';
 
-it.each([
+test.each([
   [1, [6, 28]],
   [3, [8, 24]],
   [5, [10, 20]],
@@ -14,7 +14,7 @@ it.each([
   expect(interpolateLandmarks([[10, 20, -4, 8, 12, -4]], score)).toEqual([expectedPoint]);
 });
 
-it('lowers the belly line with every score', () => {
+test('lowers the belly line with every score', () => {
   const bellyDepths = SCORES.map((score) => {
     const abdomen = interpolateLandmarks(TORSO, score).filter(([x]) => x > 180 && x < 250);
     return Math.max(...abdomen.map(([, y]) => y));
@@ -24,11 +24,11 @@ it('lowers the belly line with every score', () => {
   expect(Math.min(...increments)).toBeGreaterThan(6);
 });
 
-it('shows the ribs only at scores 1 and 2', () => {
+test('shows the ribs only at scores 1 and 2', () => {
   expect(SCORES.filter((score) => getRibOpacity(score) > 0)).toEqual([1, 2]);
 });
 
-it('shows the spine only at scores 1 to 3', () => {
+test('shows the spine only at scores 1 to 3', () => {
   expect(SCORES.filter((score) => getSpineOpacity(score) > 0)).toEqual([1, 2, 3]);
 });
 
@@ -38,11 +38,11 @@ describe.each([
 ])('%s view', (_name, createDrawing) => {
   const serializedDrawings = SCORES.map((score) => JSON.stringify(createDrawing(score)));
 
-  it('differs for every score', () => {
+  test('differs for every score', () => {
     expect(new Set(serializedDrawings).size).toBe(9);
   });
 
-  it('has only finite coordinates', () => {
+  test('has only finite coordinates', () => {
     expect(serializedDrawings.join()).not.toMatch(/NaN|Infinity/);
   });
 });

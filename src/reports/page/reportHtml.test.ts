@@ -1,6 +1,7 @@
 import { seedCat } from '../../../dev/scenarios/seedCat';
 import { createTestContext } from '../../../test/createTestContext';
-import { extractText, seedMeals } from '../../../test/reportFixtures';
+import { extractText, seedMealsByKcal } from '../../../test/reportFixtures';
+import { buildWeighIns } from '../../../test/weightSeries';
 import { loadReportData } from '../reportData';
 import { choosePaperSize } from './paperSize';
 import { buildReportHtml } from './reportHtml';
@@ -15,7 +16,7 @@ async function buildHtml({
 } = {}) {
   const context = await createTestContext();
   const cat = await seedCat(context, seed);
-  await seedMeals(context, cat.id, meals);
+  await seedMealsByKcal(context, cat.id, meals);
   const data = await loadReportData(context.database, cat, period, TODAY);
   return buildReportHtml(data, {
     note: null,
@@ -30,13 +31,8 @@ async function buildText(options?) {
   return extractText(await buildHtml(options));
 }
 
-/** The last of `weights` is today's. */
-function createWeeklyWeighIns(weights) {
-  return weights.map((weightKg, index) => ({ daysAgo: 7 * (weights.length - 1 - index), weightKg }));
-}
-
-const LOSING_SEED = { weighIns: createWeeklyWeighIns([6, 5.94, 5.88, 5.82, 5.76, 5.7, 5.65, 5.59, 5.53]) };
-const ENDED_LOSS_SEED = { weighIns: createWeeklyWeighIns([5, 5, 5, 5, 5, 5, 4.8, 4.6, 4.4, 4.2, 4.2]) };
+const LOSING_SEED = { weighIns: buildWeighIns([6, 5.94, 5.88, 5.82, 5.76, 5.7, 5.65, 5.59, 5.53]) };
+const ENDED_LOSS_SEED = { weighIns: buildWeighIns([5, 5, 5, 5, 5, 5, 4.8, 4.6, 4.4, 4.2, 4.2]) };
 
 test('the header names the cat and the period', async () => {
   expect(await buildText()).toContain(
@@ -62,7 +58,7 @@ describe('weight', () => {
   });
 
   test('a period in the past has its own average, not today’s pace', async () => {
-    const seed = { weighIns: createWeeklyWeighIns([...Array(12).fill(5), 5.05, 5.1, 5.15, 5.2, 5.25, 5.3]) };
+    const seed = { weighIns: buildWeighIns([...Array(12).fill(5), 5.05, 5.1, 5.15, 5.2, 5.25, 5.3]) };
 
     expect(await buildText({ seed, period: { from: '2026-09-01', to: '2026-10-31' } })).toContain(
       'Pace Steady Average over the period',
@@ -70,7 +66,7 @@ describe('weight', () => {
   });
 
   test('weigh-ins of a single week give no pace', async () => {
-    expect(await buildText({ seed: { weighIns: createWeeklyWeighIns([5, 4.9]) } })).toContain(
+    expect(await buildText({ seed: { weighIns: buildWeighIns([5, 4.9]) } })).toContain(
       'Pace Not known Needs two weeks of weigh-ins',
     );
   });
@@ -95,7 +91,7 @@ describe('weight', () => {
   });
 
   test('a loss of 3% in a week gets the caution', async () => {
-    expect(await buildText({ seed: { weighIns: createWeeklyWeighIns([5, 4.85]) } })).toContain(
+    expect(await buildText({ seed: { weighIns: buildWeighIns([5, 4.85]) } })).toContain(
       'Caution: rapid loss. The last weigh-ins fell by about 3% a week',
     );
   });
@@ -107,7 +103,7 @@ describe('weight', () => {
   });
 
   test('a loss of 2% in a week gets no caution', async () => {
-    expect(await buildText({ seed: { weighIns: createWeeklyWeighIns([5, 4.9]) } })).not.toContain('Caution');
+    expect(await buildText({ seed: { weighIns: buildWeighIns([5, 4.9]) } })).not.toContain('Caution');
   });
 });
 

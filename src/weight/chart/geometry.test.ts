@@ -32,34 +32,34 @@ function parsePoints(path) {
 const diet = buildReadings(listCompoundedWeights(7.5, -0.9, 40));
 
 describe('buildWeightChartGeometry', () => {
-  it('returns null with fewer than two dates in the window', () => {
+  test('returns null with fewer than two dates in the window', () => {
     expect(buildGeometry(buildReadings([4, 4.1], 32), { range: '1M' })).toBeNull();
   });
 
-  it('shows two readings 30 days apart and the target line under 1M', () => {
+  test('shows two readings 30 days apart and the target line under 1M', () => {
     const geometry = buildGeometry(buildReadings([4, 3.9], 30), { range: '1M', targetWeightKg: 3.5 });
     expect(parsePoints(geometry.readingsPath)).toHaveLength(2);
     expect(geometry.target.label).toBe('Target 3.5 kg');
   });
 
-  it('draws a straight line through two readings', () => {
+  test('draws a straight line through two readings', () => {
     const geometry = buildGeometry(buildReadings([4, 4.3]));
     expect(parsePoints(geometry.trendPath)).toEqual(parsePoints(geometry.readingsPath));
   });
 
-  it('gives a date the same trend in every range', () => {
+  test('gives a date the same trend in every range', () => {
     const trendsKg = CHART_RANGES.map((range) => buildGeometry(diet, { range }).points.at(-3).trendKg);
     expect(new Set(trendsKg).size).toBe(1);
   });
 
-  it('runs the trend to the left edge when earlier data exists', () => {
+  test('runs the trend to the left edge when earlier data exists', () => {
     const leftEdgeX = parsePoints(buildGeometry(diet).trendPath)[0].x;
     const geometry = buildGeometry(diet, { range: '1M' });
     expect(geometry.points[0].x).toBeGreaterThan(leftEdgeX + 10);
     expect(parsePoints(geometry.trendPath)[0].x).toBe(leftEdgeX);
   });
 
-  it('bridges a gap of a year with a connector and no band', () => {
+  test('bridges a gap of a year with a connector and no band', () => {
     const geometry = buildGeometry([...buildReadings([4, 4.1], 7, '2026-01-01'), ...buildReadings([5, 5.1])]);
     const [gapStart, gapEnd] = parsePoints(geometry.gapPath);
     expect([gapStart.x, gapEnd.x]).toEqual(
@@ -68,28 +68,28 @@ describe('buildWeightChartGeometry', () => {
     expect(geometry.bandPath.match(/M/g)).toHaveLength(2);
   });
 
-  it('centres identical values as a flat line', () => {
+  test('centres identical values as a flat line', () => {
     const { plot, trendPath } = buildGeometry(buildReadings([4, 4, 4, 4]));
     for (const { y } of parsePoints(trendPath)) expect(y).toBeCloseTo((plot.top + plot.bottom) / 2, 0);
   });
 
-  it('does not start the axis of a kitten at zero', () => {
+  test('does not start the axis of a kitten at zero', () => {
     const { valueTicks } = buildGeometry(buildReadings(listCompoundedWeights(0.3, 9, 30)));
     expect(Number(valueTicks[0].label)).toBeGreaterThan(0);
   });
 
-  it('puts round ticks in pounds', () => {
+  test('puts round ticks in pounds', () => {
     const { valueTicks } = buildGeometry(diet, { unit: 'lb' });
     expect(valueTicks.map(({ label }) => label)).toEqual(['12.0', '13.0', '14.0', '15.0', '16.0', '17.0']);
   });
 
-  it('keeps a near target to scale', () => {
+  test('keeps a near target to scale', () => {
     const geometry = buildGeometry(diet, { targetWeightKg: 5 });
     expect(geometry.axisBreakPath).toBe('');
     expect(geometry.target.y).toBeCloseTo(geometry.valueTicks.find(({ label }) => label === '5.0').y);
   });
 
-  it.each([
+  test.each([
     [4, 'bottom'],
     [12, 'top'],
   ])('pins a distant target of %d kg to the %s and marks the break', (targetWeightKg, edge) => {
@@ -98,27 +98,27 @@ describe('buildWeightChartGeometry', () => {
     expect(geometry.axisBreakPath).not.toBe('');
   });
 
-  it('moves the target label away from the data', () => {
+  test('moves the target label away from the data', () => {
     const { target, plot } = buildGeometry(buildReadings([4, 4.02, 3.98, 4.01, 4.3, 4.6, 4.9, 5.2]), {
       targetWeightKg: 4,
     });
     expect(target.labelPosition.x).toBeGreaterThan((plot.left + plot.right) / 2);
   });
 
-  it('lifts the target label above weigh-ins that lie along the whole line', () => {
+  test('lifts the target label above weigh-ins that lie along the whole line', () => {
     const weightsKg = Array.from({ length: 27 }, (_, index) => 4 + (index % 2 ? 0.015 : -0.015));
     const { target, points } = buildGeometry(buildReadings(weightsKg), { targetWeightKg: 4 });
     expect(target.labelPosition.y).toBeLessThan(Math.min(...points.map(({ y }) => y)));
   });
 
-  it.each([
+  test.each([
     ['6M', false],
     ['1Y', true],
   ])('switches to small dots where hollow ones would hide the trend: %s', (range, isDense) => {
     expect(buildGeometry(diet, { range }).isDense).toBe(isDense);
   });
 
-  it('draws the markers in the window and labels the newest of two that collide', () => {
+  test('draws the markers in the window and labels the newest of two that collide', () => {
     const markers = [
       { date: '2020-01-01', label: 'Neutered' },
       { date: '2026-10-01', label: 'Goal: gain' },
@@ -134,11 +134,11 @@ describe('buildWeightChartGeometry', () => {
     weightsKg[3001] = 5.5;
     const buildLifetimeGeometry = () => buildGeometry(buildReadings(weightsKg, 1));
 
-    it('draws a bounded number of dots', () => {
+    test('draws a bounded number of dots', () => {
       expect(parsePoints(buildLifetimeGeometry().readingsPath).length).toBeLessThan(450);
     });
 
-    it('still draws a single extreme reading', () => {
+    test('still draws a single extreme reading', () => {
       const { readingsPath, points } = buildLifetimeGeometry();
       expect(Math.min(...parsePoints(readingsPath).map(({ y }) => y))).toBeCloseTo(points[3001].y, 0);
     });
@@ -185,7 +185,7 @@ describe('for any valid history', () => {
   const isInside = (plot, { x, y }) =>
     x >= plot.left - 0.1 && x <= plot.right + 0.1 && y >= plot.top - 0.1 && y <= plot.bottom + 0.1;
 
-  it('keeps all data finite and inside the plot', () => {
+  test('keeps all data finite and inside the plot', () => {
     assertForAnyGeometry(({ plot, points, readingsPath, trendPath, bandPath, gapPath }) => {
       const paths = readingsPath + trendPath + bandPath + gapPath;
       expect(paths).not.toMatch(/NaN|Infinity/);
@@ -193,7 +193,7 @@ describe('for any valid history', () => {
     });
   });
 
-  it('keeps the target line and its label inside the plot', () => {
+  test('keeps the target line and its label inside the plot', () => {
     assertForAnyGeometry(({ plot, target, fontSize }) => {
       fc.pre(target !== null);
       const { x, y } = target.labelPosition;
@@ -202,7 +202,7 @@ describe('for any valid history', () => {
     });
   });
 
-  it('has at least two distinct value labels that do not overlap', () => {
+  test('has at least two distinct value labels that do not overlap', () => {
     assertForAnyGeometry(({ valueTicks, fontSize }) => {
       const spacings = valueTicks.slice(1).map(({ y }, index) => valueTicks[index].y - y);
       expect(valueTicks.length).toBeGreaterThanOrEqual(2);

@@ -4,7 +4,7 @@ import { chooseDefaultRange, getRangeWindow } from './ranges';
 const readings = buildReadings([4, 4.1], 500);
 
 describe('getRangeWindow', () => {
-  it.each([
+  test.each([
     ['1M', '2026-12-10'],
     ['3M', '2026-10-10'],
     ['6M', '2026-07-11'],
@@ -14,13 +14,13 @@ describe('getRangeWindow', () => {
     expect(getRangeWindow(range, readings, '2027-01-10')).toEqual({ from, to: '2027-01-10' });
   });
 
-  it('includes a reading dated after today', () => {
+  test('includes a reading dated after today', () => {
     expect(getRangeWindow('1M', readings, '2027-01-09').to).toBe('2027-01-10');
   });
 });
 
 describe('chooseDefaultRange', () => {
-  it.each([
+  test.each([
     [31, '1M'],
     [32, '3M'],
     [93, '6M'],

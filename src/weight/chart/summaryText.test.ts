@@ -22,7 +22,7 @@ const diet = buildReadings(listCompoundedWeights(7.5, -1, 27));
 const steady = buildReadings(listCompoundedWeights(4, 0, 27));
 
 describe('buildSummaryFigures', () => {
-  it('summarises a diet', () => {
+  test('summarises a diet', () => {
     expect(summarize(diet, { goal: 'lose', targetWeightKg: 5 })).toEqual({
       'Past 6 months': '−1.7 kg',
       'Current pace': '−1% a week',
@@ -31,7 +31,7 @@ describe('buildSummaryFigures', () => {
     });
   });
 
-  it('summarises a gain in pounds', () => {
+  test('summarises a gain in pounds', () => {
     const readings = buildReadings(listCompoundedWeights(3, 0.5, 27));
     expect(summarize(readings, { goal: 'gain', targetWeightKg: 3.8, unit: 'lb' })).toEqual({
       'Past 6 months': '+14.8 oz',
@@ -41,11 +41,11 @@ describe('buildSummaryFigures', () => {
     });
   });
 
-  it('summarises a steady cat without a target', () => {
+  test('summarises a steady cat without a target', () => {
     expect(summarize(steady)).toEqual({ 'Past 6 months': 'No change', 'Current pace': 'Steady' });
   });
 
-  it('says that one weigh-in is too little', () => {
+  test('says that one weigh-in is too little', () => {
     expect(summarize(buildReadings([5]), { goal: 'lose', targetWeightKg: 4.5 })).toEqual({
       'Past 6 months': 'Too few weigh-ins',
       'Current pace': 'Too early to tell',
@@ -54,15 +54,15 @@ describe('buildSummaryFigures', () => {
     });
   });
 
-  it('names the first date when the weigh-ins cover little of the range', () => {
+  test('names the first date when the weigh-ins cover little of the range', () => {
     expect(summarize(buildReadings([4, 4.08]))).toMatchObject({ 'Since Jan 3': '+80 g' });
   });
 
-  it('gives a small distance in grams', () => {
+  test('gives a small distance in grams', () => {
     expect(summarize(steady, { goal: 'lose', targetWeightKg: 3.97 })['To target']).toBe('30 g to lose');
   });
 
-  it.each([
+  test.each([
     ['lose', 4, 'Reached'],
     ['lose', 4.5, 'Reached'],
     ['gain', 3.9, 'Reached'],
@@ -71,21 +71,21 @@ describe('buildSummaryFigures', () => {
     expect(summarize(steady, { goal, targetWeightKg }).Target).toBe(expectedValue);
   });
 
-  it.each([
+  test.each([
     ['moves away from the target', diet, 7],
     ['is steady', steady, 3.5],
   ])('gives no month when the trend %s', (_, readings, targetWeightKg) => {
     expect(summarize(readings, { targetWeightKg })['At this pace']).toBe('Not getting closer');
   });
 
-  it('gives no month beyond two years', () => {
+  test('gives no month beyond two years', () => {
     const readings = buildReadings(listCompoundedWeights(9, -0.3, 27));
     expect(summarize(readings, { goal: 'lose', targetWeightKg: 5 })['At this pace']).toBe(
       'Over 2 years away',
     );
   });
 
-  it('gives neither pace nor month while the pace is within the noise', () => {
+  test('gives neither pace nor month while the pace is within the noise', () => {
     const trend = { ...estimateTrend(diet), isPaceSignificant: false };
     expect(summarize(diet, { trend, goal: 'lose', targetWeightKg: 5 })).toMatchObject({
       'Current pace': 'Not clear yet',
@@ -93,12 +93,12 @@ describe('buildSummaryFigures', () => {
     });
   });
 
-  it('gives no month in the past', () => {
+  test('gives no month in the past', () => {
     const figures = summarize(diet, { goal: 'lose', targetWeightKg: 5.7, today: '2027-03-01' });
     expect(figures['At this pace']).toBe('March 2027');
   });
 
-  it('gives neither pace nor month for a stale history', () => {
+  test('gives neither pace nor month for a stale history', () => {
     expect(summarize(diet, { goal: 'lose', targetWeightKg: 5, today: '2027-04-01' })).toMatchObject({
       'Current pace': 'Needs a new weigh-in',
       'At this pace': 'No date yet',
@@ -107,7 +107,7 @@ describe('buildSummaryFigures', () => {
 });
 
 describe('describePace', () => {
-  it.each([
+  test.each([
     [{ kind: 'changing', weeklyPercent: -0.94 }, 'Losing about 0.9% a week'],
     [{ kind: 'changing', weeklyPercent: 12.3 }, 'Gaining about 12% a week'],
     [{ kind: 'steady' }, 'Holding steady'],

@@ -6,17 +6,17 @@ const listDates = (segments) => segments.map((segment) => segment.map(({ date })
 describe('splitTrendSegments', () => {
   const points = [createPoint('2027-01-01', 4), createPoint('2027-01-11', 5), createPoint('2027-01-21', 7)];
 
-  it('interpolates a point on each edge that the history crosses', () => {
+  test('interpolates a point on each edge that the history crosses', () => {
     expect(splitTrendSegments(points, { from: '2027-01-06', to: '2027-01-16' })).toEqual([
       [createPoint('2027-01-06', 4.5), points[1], createPoint('2027-01-16', 6)],
     ]);
   });
 
-  it('adds no point where a reading lies on the edge', () => {
+  test('adds no point where a reading lies on the edge', () => {
     expect(splitTrendSegments(points, { from: '2027-01-11', to: '2027-01-30' })).toEqual([points.slice(1)]);
   });
 
-  it.each([
+  test.each([
     ['2027-03-02', 1],
     ['2027-03-03', 2],
   ])('splits only after more than 60 days (%s)', (date, segmentCount) => {
@@ -24,7 +24,7 @@ describe('splitTrendSegments', () => {
     expect(segments).toHaveLength(segmentCount);
   });
 
-  it('keeps a gap that crosses the edge as a gap', () => {
+  test('keeps a gap that crosses the edge as a gap', () => {
     const segments = splitTrendSegments([createPoint('2026-01-01', 4), ...points], {
       from: '2026-12-25',
       to: '2027-01-11',

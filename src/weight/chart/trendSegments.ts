@@ -6,13 +6,13 @@ import { MAX_GAP_DAYS, type TrendPoint } from '../trend';
 
 function interpolatePoint(before: TrendPoint, after: TrendPoint, date: LocalDate): TrendPoint {
   const days = [toDayIndex(before.date), toDayIndex(after.date)] as const;
-  const interpolate = (key: 'trendKg' | 'lowerKg' | 'upperKg') =>
+  const interpolateField = (key: 'trendKg' | 'lowerKg' | 'upperKg') =>
     createLinearScale(days, [before[key], after[key]])(toDayIndex(date));
   return {
     date,
-    trendKg: interpolate('trendKg'),
-    lowerKg: interpolate('lowerKg'),
-    upperKg: interpolate('upperKg'),
+    trendKg: interpolateField('trendKg'),
+    lowerKg: interpolateField('lowerKg'),
+    upperKg: interpolateField('upperKg'),
   };
 }
 

@@ -21,21 +21,21 @@ const loss = buildReadings(listCompoundedWeights(5, -0.4, 27));
 const rapidLoss = buildReadings(listCompoundedWeights(5, -3, 8));
 
 describe('the rapid-loss caution', () => {
-  it('takes precedence over the drift', () => {
+  test('takes precedence over the drift', () => {
     expect(selectKind(rapidLoss)).toBe('rapidLoss');
   });
 
-  it.each([[{ goal: 'lose' }], [{ lifeStage: 'kitten' }]])('also shows for %j', (cat) => {
+  test.each([[{ goal: 'lose' }], [{ lifeStage: 'kitten' }]])('also shows for %j', (cat) => {
     expect(selectKind(rapidLoss, { cat })).toBe('rapidLoss');
   });
 
-  it('gives way to the drift notice a month after the latest weigh-in', () => {
+  test('gives way to the drift notice a month after the latest weigh-in', () => {
     expect(selectKind(rapidLoss, { today: '2027-02-11' })).toBe('loss');
   });
 });
 
 describe('the drift notice', () => {
-  it.each([
+  test.each([
     ['gain', 'maintain', gain, 'gain'],
     ['gain', 'lose', gain, 'gain'],
     ['gain', 'gain', gain, null],
@@ -46,27 +46,27 @@ describe('the drift notice', () => {
     expect(selectKind(readings, { cat: { goal } })).toBe(expectedKind);
   });
 
-  it('ignores a cat in the kitten stage, whatever its age', () => {
+  test('ignores a cat in the kitten stage, whatever its age', () => {
     expect(selectKind(gain, { cat: { lifeStage: 'kitten' } })).toBeNull();
   });
 
-  it('ignores the growth of a cat that turned one last month', () => {
+  test('ignores the growth of a cat that turned one last month', () => {
     expect(selectKind(gain, { cat: { birthDate: '2025-12-10' } })).toBeNull();
   });
 
-  it('reports what a young adult has gained since its first birthday', () => {
+  test('reports what a young adult has gained since its first birthday', () => {
     expect(selectKind(gain, { cat: { birthDate: '2025-09-01' } })).toBe('gain');
   });
 
-  it('ignores a diet that has ended with a change of goal', () => {
+  test('ignores a diet that has ended with a change of goal', () => {
     expect(selectKind(loss, { goalEndDates: { lose: '2026-12-27' } })).toBeNull();
   });
 
-  it('reports a loss that has continued since the end of a diet', () => {
+  test('reports a loss that has continued since the end of a diet', () => {
     expect(selectKind(loss, { goalEndDates: { lose: '2026-09-01' } })).toBe('loss');
   });
 
-  it.each([
+  test.each([
     ['maintain', 'gain'],
     ['gain', 'maintain'],
   ])('keeps an unplanned loss when the goal changes from %s to %s', (previousGoal, goal) => {
@@ -75,11 +75,11 @@ describe('the drift notice', () => {
     );
   });
 
-  it('ends when the history is stale', () => {
+  test('ends when the history is stale', () => {
     expect(selectKind(gain, { today: '2027-03-12' })).toBeNull();
   });
 
-  it.each([
+  test.each([
     [0, '2027-01-10', null],
     [1.6, '2026-12-13', null],
     [2.4, '2026-11-29', 'gain'],
@@ -87,11 +87,11 @@ describe('the drift notice', () => {
     expect(selectKind(gain, { dismissal: { direction: 'gain', date } })).toBe(expectedKind);
   });
 
-  it('is not hidden by a dismissal in the other direction', () => {
+  test('is not hidden by a dismissal in the other direction', () => {
     expect(selectKind(gain, { dismissal: { direction: 'loss', date: '2027-01-10' } })).toBe('gain');
   });
 
-  it('is not hidden by the dismissal of an earlier drift at a higher weight', () => {
+  test('is not hidden by the dismissal of an earlier drift at a higher weight', () => {
     const readings = [...buildReadings([5, 5, 5], 7, '2025-01-01'), ...gain];
     expect(selectKind(readings, { dismissal: { direction: 'gain', date: '2025-01-01' } })).toBe('gain');
   });
