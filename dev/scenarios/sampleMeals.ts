@@ -2,8 +2,8 @@ import type { DailyTarget } from '../../src/calories/targetRepository';
 import type { Transaction } from '../../src/database/statements';
 import type { Food } from '../../src/foods/food';
 import { getFood, insertFoods } from '../../src/foods/foodRepository';
+import { calculateKcal } from '../../src/meals/meal';
 import type { DataContext } from '../../src/services/dataContext';
-import { roundToDigits } from '../../src/utils/decimal';
 import { shiftDays, toLocalDate, toLocalTime } from '../../src/utils/localDate';
 import { getNoise } from './noise';
 
@@ -71,7 +71,7 @@ export async function insertSampleMeals(
       if (daysAgo === 0 && time > toLocalTime(now)) continue;
       const { id: foodId, name: foodName, type: foodType, kcalPer100g } = food;
       const grams = Math.max(1, Math.round((100 * dayKcal * targetShare) / kcalPer100g));
-      const kcal = roundToDigits((grams * kcalPer100g) / 100, 2);
+      const kcal = calculateKcal(grams, kcalPer100g);
       const createdAt = `${date}T${time}:00.000Z`;
       meals.push({
         id: createId(),

@@ -20,12 +20,12 @@ export async function seedCat(context: DataContext, seed: CatSeed = {}): Promise
   const { weighIns = [{ daysAgo: 0, weightKg: 4 }], scores = [], mealDayCount = 0, ...fields } = seed;
   const createdAt = context.clock.now().toISOString();
   const today = toLocalDate(context.clock.now());
-  const age = { birthDate: shiftMonths(today, -62), neutered: true, neuterDate: null, ...fields };
+  const profileFields = { birthDate: shiftMonths(today, -62), neutered: true, neuterDate: null, ...fields };
   const cat: Cat = {
     id: context.createId(),
     name: 'Miso',
     sex: 'female',
-    lifeStage: suggestLifeStage(age, today),
+    lifeStage: suggestLifeStage(profileFields, today),
     lifeStageManual: false,
     goal: 'maintain',
     targetWeightKg: null,
@@ -33,7 +33,7 @@ export async function seedCat(context: DataContext, seed: CatSeed = {}): Promise
     photoFile: null,
     createdAt,
     archived: false,
-    ...age,
+    ...profileFields,
   };
   const catId = cat.id;
   const entries = weighIns.map(({ daysAgo, weightKg, note = null }) =>

@@ -19,12 +19,7 @@ export function decodeBase64(text: string): Content {
 
 /** File storage over a map, shared by the browser preview and the tests. */
 export function createMemoryFileStorage({ contents, getUri, readUri }: Options): FileStorage {
-  function setContent(path: string, content: Content | null) {
-    if (content) contents.set(path, content);
-    else contents.delete(path);
-  }
-
-  function list(directory: FileDirectory) {
+  function listFiles(directory: FileDirectory) {
     const prefix = `${directory}/`;
     return [...contents.keys()]
       .filter((path) => path.startsWith(prefix))
@@ -32,7 +27,7 @@ export function createMemoryFileStorage({ contents, getUri, readUri }: Options):
   }
 
   return {
-    list,
+    list: listFiles,
     getUri: (directory, fileName) => getUri(`${directory}/${fileName}`),
     getSize: (directory, fileName) => contents.get(`${directory}/${fileName}`)?.length ?? null,
     async read(directory, fileName, encoding) {
@@ -40,14 +35,14 @@ export function createMemoryFileStorage({ contents, getUri, readUri }: Options):
       if (!content) throw new Error(`File ${directory}/${fileName} does not exist.`);
       return encoding === 'base64' ? encodeBase64(content) : new TextDecoder().decode(content);
     },
-    write: async (directory, fileName, text, encoding) =>
-      setContent(
-        `${directory}/${fileName}`,
-        encoding === 'base64' ? decodeBase64(text) : new TextEncoder().encode(text),
-      ),
-    copyFrom: async (sourceUri, directory, fileName) =>
-      setContent(`${directory}/${fileName}`, await readUri(sourceUri)),
-    remove: (directory, fileName) => setContent(`${directory}/${fileName}`, null),
-    clearCache: () => list('exports').forEach((fileName) => setContent(`exports/${fileName}`, null)),
+    async write(directory, fileName, text, encoding) {
+      const content = encoding === 'base64' ? decodeBase64(text) : new TextEncoder().encode(text);
+      contents.set(`${directory}/${fileName}`, content);
+    },
+    async copyFrom(sourceUri, directory, fileName) {
+      contents.set(`${directory}/${fileName}`, await readUri(sourceUri));
+    },
+    remove: (directory, fileName) => void contents.delete(`${directory}/${fileName}`),
+    clearCache: () => listFiles('exports').forEach((fileName) => contents.delete(`exports/${fileName}`)),
   };
 }

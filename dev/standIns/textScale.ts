@@ -3,7 +3,10 @@ import { Dimensions, type ScaledSize } from 'react-native';
 import { MAX_FONT_SCALES, TYPOGRAPHY, type TextVariant } from '../../src/theme/tokens';
 
 let fontScale = 1;
-const originalSizes = new Map<CSSStyleRule, { property: 'fontSize' | 'lineHeight'; variant: TextVariant }>();
+const typographyRules = new Map<
+  CSSStyleRule,
+  { property: 'fontSize' | 'lineHeight'; variant: TextVariant }
+>();
 
 function addFontScale(size: ScaledSize): ScaledSize {
   return { ...size, fontScale };
@@ -19,14 +22,14 @@ export function installTextScale(): void {
     );
 }
 
-function findTypographyRules(): void {
+function collectTypographyRules(): void {
   const rules = [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules]);
   for (const rule of rules) {
-    if (!(rule instanceof CSSStyleRule) || rule.style.length !== 1 || originalSizes.has(rule)) continue;
+    if (!(rule instanceof CSSStyleRule) || rule.style.length !== 1 || typographyRules.has(rule)) continue;
     for (const property of ['fontSize', 'lineHeight'] as const) {
       const variants = Object.keys(TYPOGRAPHY) as TextVariant[];
       const variant = variants.find((name) => rule.style[property] === `${TYPOGRAPHY[name][property]}px`);
-      if (variant) originalSizes.set(rule, { property, variant });
+      if (variant) typographyRules.set(rule, { property, variant });
     }
   }
 }
@@ -34,8 +37,8 @@ function findTypographyRules(): void {
 /** Emulates the phone's text size setting in the browser. */
 export function setTextScale(scale: number): void {
   fontScale = scale;
-  findTypographyRules();
-  for (const [rule, { property, variant }] of originalSizes) {
+  collectTypographyRules();
+  for (const [rule, { property, variant }] of typographyRules) {
     rule.style[property] = `${TYPOGRAPHY[variant][property] * Math.min(scale, MAX_FONT_SCALES[variant])}px`;
   }
   window.visualViewport?.dispatchEvent(new Event('resize'));

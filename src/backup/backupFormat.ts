@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_SCORE, MIN_SCORE } from '../bcs/score';
 import {
   GOALS,
   LIFE_STAGES,
@@ -9,6 +10,7 @@ import {
   SEXES,
 } from '../cats/cat';
 import { FOOD_TYPES, KCAL_PER_100G_RANGE, SERVING_UNITS } from '../foods/food';
+import { MAX_GRAMS, MIN_GRAMS } from '../meals/meal';
 import { countCharacters } from '../utils/text';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight/weightEntry';
 import { settingsSchema } from './backupSettings';
@@ -44,7 +46,7 @@ export const CAT_RECORD_SCHEMAS = {
   bcsEntries: z.object({
     id: text,
     date,
-    score: createRangeSchema(1, 9).int(WHOLE_NUMBER_MESSAGE),
+    score: createRangeSchema(MIN_SCORE, MAX_SCORE).int(WHOLE_NUMBER_MESSAGE),
     note,
     photoFile: photoFileName.nullable(),
     createdAt: timestamp,
@@ -55,7 +57,7 @@ export const CAT_RECORD_SCHEMAS = {
     foodName: text,
     foodType: z.enum(FOOD_TYPES),
     kcalPer100g,
-    grams: createRangeSchema(1, 1000),
+    grams: createRangeSchema(MIN_GRAMS, MAX_GRAMS),
     kcal: createRangeSchema(0, 7000),
     date,
     time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time such as 08:30'),

@@ -17,7 +17,7 @@ function editBackup(edit) {
   return JSON.stringify(backup);
 }
 
-function getRefusal(text) {
+function getErrorMessage(text) {
   return parseBackup(createDocument(text)).catch((error) => error.userMessage);
 }
 
@@ -35,13 +35,13 @@ test.each([
 });
 
 test('a truncated backup is called incomplete', async () => {
-  expect(await getRefusal(validText.slice(0, -20))).toContain('incomplete or damaged');
+  expect(await getErrorMessage(validText.slice(0, -20))).toContain('incomplete or damaged');
 });
 
 test.each(['{"name":"other"}', '[]', 'null', '', 'date,weight'])(
   'the text "%s" is not a backup',
   async (text) => {
-    expect(await getRefusal(text)).toContain('not a Tabbyweight backup');
+    expect(await getErrorMessage(text)).toContain('not a Tabbyweight backup');
   },
 );
 
@@ -68,14 +68,14 @@ test.each([
   ['a dangling food', (backup) => (backup.foods = []), 'refers to a food that is not in the file'],
   ['a dangling photo', (backup) => (backup.photos = []), 'refers to a photo that is not in the file'],
   ['a damaged photo', (backup) => (backup.photos[0].base64 = 'a!b='), 'must be base64'],
-])('the refusal of %s names the cause', async (_title, edit, expected) => {
-  expect(await getRefusal(editBackup(edit))).toContain(expected);
+])('the error for %s names the cause', async (_title, edit, expected) => {
+  expect(await getErrorMessage(editBackup(edit))).toContain(expected);
 });
 
 test.each(['../a.jpg', '/a.jpg', '..\\a.jpg', '%2e%2e%2fa.jpg', '.jpg', 'file:a.jpg'])(
   'the photo name %s is refused',
   async (fileName) => {
-    expect(await getRefusal(editBackup((backup) => (backup.photos[0].fileName = fileName)))).toContain(
+    expect(await getErrorMessage(editBackup((backup) => (backup.photos[0].fileName = fileName)))).toContain(
       'plain file name',
     );
   },

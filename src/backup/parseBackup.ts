@@ -21,7 +21,7 @@ const OTHER_FILE_MESSAGE = 'This file is not a Tabbyweight backup. Choose the .j
 
 const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), formatVersion: z.number() });
 
-/** Words each problem as the end of a sentence, like the messages of the format's own checks. */
+/** Formats a zod issue as a predicate, such as "is missing", like the messages in backupFormat.ts. */
 const describeIssue: z.ZodErrorMap = (issue) => {
   if (issue.code === 'invalid_enum_value') return { message: `must be one of ${issue.options.join(', ')}` };
   if (issue.code !== 'invalid_type') return { message: 'has a value that is not allowed' };

@@ -27,7 +27,7 @@ async function writePhotos(
   return storedNames;
 }
 
-/** The current catalog wins; a built-in food that it lacks is added hidden, for the meals that refer to it. */
+/** The current catalog takes precedence; a built-in food that it lacks is added hidden, for the meals that refer to it. */
 async function insertBackupFoods(transaction: Transaction, foods: Backup['foods']): Promise<void> {
   const newFoods = [];
   for (const food of foods) {

@@ -56,7 +56,7 @@ export async function addCat(context: DataContext, { profile, weightKg, photo }:
       await recalculateTarget(transaction, cat, toLocalDate(clock.now()));
     }),
   );
-  // The cat is saved, so a failure to select it must not invite a second save.
+  // The cat is saved, so a failure to select it is not reported: a retry would add it twice.
   await preferences.set(SELECTED_CAT_ID, catId).catch(() => undefined);
 }
 

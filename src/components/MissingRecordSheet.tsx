@@ -2,7 +2,7 @@ import { closeScreen } from './closeScreen';
 import { EmptyState } from './EmptyState';
 import { Sheet } from './Sheet';
 
-/** Stands in for a form whose record does not exist, as after a stale link. */
+/** Replaces a form whose record does not exist, as after a stale link. */
 export function MissingRecordSheet({ title, recordName }: { title: string; recordName: string }) {
   return (
     <Sheet title={title}>

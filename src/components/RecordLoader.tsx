@@ -6,17 +6,17 @@ import { MissingRecordSheet } from './MissingRecordSheet';
 import { QueryView } from './QueryView';
 import { Sheet } from './Sheet';
 
-type Props<Record> = {
+type Props<Data> = {
   title: string;
   recordName: string;
-  query: Query<Record | null>;
-  children: (record: Record) => ReactNode;
+  query: Query<Data | null>;
+  children: (record: Data) => ReactNode;
 };
 
 /** Loads the record of an edit form once, so that the form stays mounted while it saves or deletes that record. */
-export function RecordLoader<Record>({ title, recordName, query, children }: Props<Record>) {
+export function RecordLoader<Data>({ title, recordName, query, children }: Props<Data>) {
   const state = useQuery(query);
-  const [loaded, setLoaded] = useState<{ query: Query<Record | null>; record: Record }>();
+  const [loaded, setLoaded] = useState<{ query: Query<Data | null>; record: Data }>();
   if (loaded?.query === query) return children(loaded.record);
   if (state.status === 'ready' && state.data !== null) {
     setLoaded({ query, record: state.data });

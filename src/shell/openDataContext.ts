@@ -20,7 +20,7 @@ export async function openDataContext(services: StorageServices): Promise<DataCo
     loadPreferences(services.keyValueStorage),
   ]);
   const context = { database, preferences, clock, createId, files, locale };
-  // Each task runs again at the next start, and a full disk must not lock the owner out of their records.
+  // Each task runs again at the next start, and a full disk must not prevent reading the records.
   await Promise.allSettled([
     syncFoodCatalog(database),
     advanceLifeStages(database, toLocalDate(clock.now())),

@@ -22,7 +22,7 @@ type Props<Values extends FieldValues, Output> = Omit<SheetProps, 'footer' | 'la
   /** A one-line live result, docked above Save. */
   summary?: ReactNode;
   saveLabel?: string;
-  /** The main action deletes data, so the form holds no edits worth guarding. */
+  /** The main action deletes data, so closing the form needs no confirmation. */
   isDestructive?: boolean;
   onSave(output: Output): SubmitResult;
   deleteAction?: { label: string; onDelete(): SubmitResult };
@@ -58,7 +58,7 @@ export function FormSheet<Values extends FieldValues, Output>({
     if (status === 'done') navigateAway();
   }, [status]);
 
-  async function submit(action: () => SubmitResult, fallbackMessage: string) {
+  async function runSubmission(action: () => SubmitResult, fallbackMessage: string) {
     if (isLockedRef.current) return;
     isLockedRef.current = true;
     setStatus('submitting');
@@ -78,7 +78,7 @@ export function FormSheet<Values extends FieldValues, Output>({
 
   function saveForm() {
     const fallbackMessage = isDestructive ? DELETE_FAILURE_MESSAGE : SAVE_FAILURE_MESSAGE;
-    return form.handleSubmit((output) => submit(() => onSave(output), fallbackMessage))();
+    return form.handleSubmit((output) => runSubmission(() => onSave(output), fallbackMessage))();
   }
 
   const errorCount = Object.keys(errors).length;
@@ -109,7 +109,7 @@ export function FormSheet<Values extends FieldValues, Output>({
           variant="danger"
           icon="trash-outline"
           label={deleteAction.label}
-          onPress={() => submit(deleteAction.onDelete, DELETE_FAILURE_MESSAGE)}
+          onPress={() => runSubmission(deleteAction.onDelete, DELETE_FAILURE_MESSAGE)}
         />
       )}
     </Sheet>
