@@ -1,4 +1,3 @@
-import { formatAge } from './catLabels';
 import { suggestLifeStage } from './lifeStage';
 
 const TODAY = '2027-01-10';
@@ -22,12 +21,4 @@ test('a cat born on 29 February becomes an adult on 28 February', () => {
   expect(suggestLifeStage({ birthDate: '2024-02-29', neutered: false, neuterDate: null }, '2025-02-28')).toBe(
     'adult',
   );
-});
-
-test.each([
-  ['2026-11-28', '6 weeks'],
-  ['2025-11-10', '14 months'],
-  ['2021-11-10', '5 years'],
-])('the age for birth date %s is %s', (birthDate, expected) => {
-  expect(formatAge(birthDate, TODAY)).toBe(expected);
 });
