@@ -109,11 +109,12 @@ function assertConsistent({ cats, foods, photos }: Backup): void {
       );
     }
     const mealIndex = cat.meals.findIndex(({ foodId }) => !foodIds.has(foodId));
-    if (mealIndex >= 0)
+    if (mealIndex >= 0) {
       throw createValueError(
         ['cats', catIndex, 'meals', mealIndex],
         'refers to a food that is not in the file',
       );
+    }
     if (listPhotoFiles(cat).some((fileName) => !photoFiles.has(fileName))) {
       throw createValueError(['cats', catIndex], 'refers to a photo that is not in the file');
     }

@@ -21,12 +21,13 @@ export function EditableCatGate({ title, catId, children }: Props) {
   const [initialCatId] = useState(useSelectedCat()?.id);
   const cat = cats.find(({ id }) => id === (catId ?? initialCatId));
 
-  if (cat)
+  if (cat) {
     return (
       <ReadOnlyGuard key={cat.id} title={title} cat={cat}>
         {children(cat)}
       </ReadOnlyGuard>
     );
+  }
   if (catId !== undefined) return <MissingRecordSheet title={title} recordName="cat" />;
   return (
     <Sheet title={title}>

@@ -27,8 +27,9 @@ async function applyChanges(context: DataContext, transaction: Transaction, cat:
   const today = toLocalDate(context.clock.now());
   const changedCat = { ...cat, ...changes };
   await transaction.updateRow('cats', cat.id, changes);
-  if (changedCat.goal !== cat.goal)
+  if (changedCat.goal !== cat.goal) {
     await recordGoalChange(transaction, cat.id, { date: today, goal: changedCat.goal });
+  }
   const kcalTarget = await recalculateTarget(transaction, changedCat, today);
   const notice = await getLifeStageNotice(transaction, cat.id);
   if (notice && (changedCat.lifeStage !== cat.lifeStage || kcalTarget !== notice.currentKcal)) {

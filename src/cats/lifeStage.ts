@@ -16,7 +16,8 @@ export function suggestLifeStage(
 ): LifeStage {
   if (today < getAdulthoodDate(birthDate)) return 'kitten';
   if (today >= shiftMonths(birthDate, SENIOR_AGE_MONTHS)) return 'senior';
-  if (neutered && neuterDate !== null && today < shiftMonths(neuterDate, POST_NEUTER_MONTH_COUNT))
+  if (neutered && neuterDate !== null && today < shiftMonths(neuterDate, POST_NEUTER_MONTH_COUNT)) {
     return 'postNeuter';
+  }
   return 'adult';
 }

@@ -138,10 +138,12 @@ function validateNeuterDate({ neuterDate, birthDate }: CatDraft, today: LocalDat
 
 function validateTargetWeight(values: CatFormValues, draft: CatDraft, { unit, stored }: CatFormOptions) {
   const { goal, targetWeightKg, weightKg } = draft;
-  if (targetWeightKg === null)
+  if (targetWeightKg === null) {
     return values.targetWeight.trim() === '' ? undefined : describeWeightRange(unit);
-  if (!isPlanEdited(draft, stored?.cat) || weightKg === null || !isTargetReached(draft, weightKg))
+  }
+  if (!isPlanEdited(draft, stored?.cat) || weightKg === null || !isTargetReached(draft, weightKg)) {
     return undefined;
+  }
   return `To ${goal} weight, enter a target ${goal === 'lose' ? 'below' : 'above'} the current ${formatPreciseWeight(weightKg, unit)}.`;
 }
 
@@ -158,8 +160,9 @@ function validateDraft(values: CatFormValues, draft: CatDraft, options: CatFormO
   if (values.neuterStatus === null) errors.neuterStatus = 'Choose one. It changes the calorie target.';
   const weightError = parseWeightFields(values, options.unit, options.stored?.weightKg).error;
   if (weightError) errors[weightError.field] = weightError.message;
-  if (draft.lifeStage === 'postNeuter' && !draft.neutered)
+  if (draft.lifeStage === 'postNeuter' && !draft.neutered) {
     errors.lifeStage = 'Post-neuter is only for a neutered cat.';
+  }
   if (isKittenOnDiet(draft)) errors.goal = 'Choose Maintain or Gain for a kitten.';
   if (draft.kcalOverride === null && values.kcalOverride.trim() !== '') {
     errors.kcalOverride = `Enter a whole number from ${MIN_KCAL_OVERRIDE} to ${MAX_KCAL_OVERRIDE} kcal.`;
