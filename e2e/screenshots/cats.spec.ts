@@ -22,6 +22,13 @@ test('Welcome and the cat editor', async ({ app }) => {
   await captureScreen(app, 'calorie-target');
 });
 
+test('a reached target with a figure from the vet', async ({ app }) => {
+  await app.seedCat({ goal: 'lose', targetWeightKg: 4, kcalOverride: 180 });
+  await captureScreen(app, 'target-reached-vet-figure', { height: 1100, isBrief: true });
+  await app.press('Switch to Maintain');
+  await captureScreen(app, 'maintain-vet-figure', { isBrief: true });
+});
+
 test('Log weight', async ({ app }) => {
   await app.loadScenario('diet');
   await app.press('Log weight');
