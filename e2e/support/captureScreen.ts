@@ -30,6 +30,6 @@ export async function captureScreen(app: App, name: string, { height, isBrief }:
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({ path: `screenshots/${name}.${variantName}.png` });
   }
-  if (!isBrief) await app.expectNoAxeViolations();
+  await app.expectNoAxeViolations();
   await page.setViewportSize({ width: VARIANTS.light.width, height: VARIANTS.light.height });
 }
