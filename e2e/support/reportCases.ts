@@ -9,6 +9,7 @@ import type { PdfPrinter } from '../../src/services/pdfPrinter';
 import { shiftDays } from '../../src/utils/localDate';
 import { createTestContext, type TestContext } from '../../test/createTestContext';
 import { seedMealsByKcal } from '../../test/reportFixtures';
+import { buildWeighIns } from '../../test/weightSeries';
 
 const TODAY = '2027-01-10';
 const POINTS_PER_INCH = 72;
@@ -88,6 +89,18 @@ export const REPORT_CASES: Record<string, ReportCase> = {
       scores: [{ daysAgo: 10, score: 5 }],
     }),
     expectedTexts: ['No meals logged', 'BCS 5/9'],
+  },
+  'an ended rapid loss, a new low reading and recent meals': {
+    seedData: createSeeder({
+      weighIns: buildWeighIns([5, 5, 5, 5, 4.8, 4.6, 4.4, 4.2, 4.2, 4.2, 4.2, 4.2, 4.1]),
+      mealDayCount: 11,
+    }),
+    note: FULL_NOTE,
+    expectedTexts: [
+      'a week up to Dec 6, 2026',
+      'The last weigh-ins fell',
+      'Meal logging began on Dec 31, 2026',
+    ],
   },
   'one weigh-in': {
     seedData: createSeeder({}),

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,6 +7,7 @@ import type { Cat } from '../cats/cat';
 import { AppText } from '../components/AppText';
 import { Illustration } from '../components/artwork/Illustration';
 import { Button } from '../components/Button';
+import { describeInvalidFields, InvalidFieldLabelsContext } from '../components/form/invalidFieldLabels';
 import { Notice } from '../components/Notice';
 import { ScreenBody } from '../components/ScreenBody';
 import { TabKeyboardView } from '../components/TabKeyboardView';
@@ -59,7 +60,8 @@ export function ReportComposer({ cat, firstRecordDate, children }: Props) {
     defaultValues: { range: DEFAULT_RANGE, ...getPresetPeriod(DEFAULT_RANGE, limits), note: '' },
     resolver: zodResolver(createReportFormSchema(limits)),
   });
-  const { errors } = useFormState({ control: form.control });
+  const errorCount = Object.keys(useFormState({ control: form.control }).errors).length;
+  const [invalidLabels, setInvalidLabels] = useState<string[]>([]);
   const { requestReport, isGenerating, failureMessage } = useGenerateReport(cat, () =>
     form.resetField('note'),
   );
@@ -67,9 +69,9 @@ export function ReportComposer({ cat, firstRecordDate, children }: Props) {
   const footer = (
     <>
       {failureMessage ? <Notice tone="danger">{failureMessage}</Notice> : null}
-      {Object.keys(errors).length > 0 ? (
+      {errorCount > 0 ? (
         <AppText isCentered variant="control" color="danger">
-          Check the fields marked above.
+          {describeInvalidFields(invalidLabels, errorCount)}
         </AppText>
       ) : (
         !failureMessage && <FreeReportStatus isAllowed={isAllowed} />
@@ -87,7 +89,9 @@ export function ReportComposer({ cat, firstRecordDate, children }: Props) {
     <TabKeyboardView>
       <ScreenBody footer={footer}>
         <Introduction catName={cat.name} />
-        <ReportFields form={form} limits={limits} />
+        <InvalidFieldLabelsContext value={setInvalidLabels}>
+          <ReportFields form={form} limits={limits} />
+        </InvalidFieldLabelsContext>
         {children}
       </ScreenBody>
     </TabKeyboardView>

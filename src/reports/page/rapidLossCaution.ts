@@ -13,9 +13,7 @@ const LIMIT_TEXT = `against a limit of ${MAX_WEEKLY_LOSS_PERCENT}%`;
 const CONFIRMED_TEXT = 'The trend confirms it.';
 
 function describeCurrentLoss({ weeklyLossPercent, isConfirmedByTrend }: RapidLoss): string {
-  const evidence = isConfirmedByTrend
-    ? CONFIRMED_TEXT
-    : 'The trend does not confirm it, and home scales vary.';
+  const evidence = isConfirmedByTrend ? CONFIRMED_TEXT : 'Unconfirmed: home scales vary.';
   return `The last weigh-ins fell by about ${formatPercent(weeklyLossPercent)} a week, ${LIMIT_TEXT}. ${evidence}`;
 }
 

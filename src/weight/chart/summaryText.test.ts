@@ -48,7 +48,7 @@ describe('buildSummaryFigures', () => {
   test('says that one weigh-in is too little', () => {
     expect(summarize(buildReadings([5]), { goal: 'lose', targetWeightKg: 4.5 })).toEqual({
       'Past 6 months': 'Too few weigh-ins',
-      'Current pace': 'Too early to tell',
+      'Current pace': 'Needs more weigh-ins',
       'To target': '0.5 kg to lose',
       'At this pace': 'No date yet',
     });

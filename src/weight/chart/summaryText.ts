@@ -41,7 +41,7 @@ const PACE_SENTENCES = {
   steady: 'Holding steady',
 };
 const PACE_VALUES = {
-  tooEarly: 'Too early to tell',
+  tooEarly: 'Needs more weigh-ins',
   stale: 'Needs a new weigh-in',
   unclear: 'Not clear yet',
   steady: 'Steady',
