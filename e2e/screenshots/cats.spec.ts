@@ -7,7 +7,7 @@ test('Welcome and the cat editor', async ({ app }) => {
   await app.press('Add your cat');
   await captureScreen(app, 'cat-editor-empty');
   await app.press('Save');
-  await captureScreen(app, 'cat-editor-errors', { height: 1500, isBrief: true });
+  await captureScreen(app, 'cat-editor-errors', { height: 1600, isBrief: true });
   await app.enterText('Name', 'Miso');
   await app.press('Female', 'radio');
   await app.enterText('Years', '4');
@@ -15,7 +15,7 @@ test('Welcome and the cat editor', async ({ app }) => {
   await app.enterText('Current weight in kg', '4');
   await app.press('Lose', 'radio');
   await app.enterText('Target weight (optional) in kg', '3.5');
-  await captureScreen(app, 'cat-editor-filled', { height: 1500 });
+  await captureScreen(app, 'cat-editor-filled', { height: 1600 });
   await app.press('Save');
   await app.expectText('Target 145 kcal');
   await app.navigate('/calorie-target');
