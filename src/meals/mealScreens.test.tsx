@@ -231,6 +231,14 @@ describe('editing a meal', () => {
     expect(screen.getByText('No meals yet today')).toBeOnTheScreen();
   });
 
+  test('keeps a stored date and time that a time zone change has put in the future', async () => {
+    const app = await openMeal();
+    await resumeApp(app, '2027-01-09T22:00:00');
+    await enterText(AMOUNT_LABEL, '40');
+    await pressControl('Save');
+    expect(await selectMeals(app)).toMatchObject([{ grams: 40, date: '2027-01-10', time: '08:00' }]);
+  });
+
   test('deletes it with Undo', async () => {
     await openMeal();
     await pressControl('Delete meal');

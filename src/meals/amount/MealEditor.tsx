@@ -45,7 +45,10 @@ export function MealEditor({ cat, draft, dateParam }: Props) {
     date: meal?.date ?? parseMealDate(dateParam, today),
     time: meal?.time ?? toLocalTime(services.clock.now()),
   }));
-  const form = useForm({ defaultValues, resolver: zodResolver(createMealFormSchema(cat.birthDate, today)) });
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(createMealFormSchema(cat.birthDate, today, meal?.date)),
+  });
   const { control } = form;
   const [gramsText, date] = useWatch({ control, name: ['grams', 'date'] });
   const grams = gramsSchema.safeParse(gramsText).data ?? null;

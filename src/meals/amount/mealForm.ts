@@ -12,8 +12,12 @@ export const gramsSchema = z
   .transform(parseDecimal)
   .pipe(z.number({ message: GRAMS_MESSAGE }).refine(isValidGrams, GRAMS_MESSAGE));
 
-export function createMealFormSchema(birthDate: LocalDate, today: LocalDate) {
-  return z.object({ grams: gramsSchema, date: createEntryDateSchema(birthDate, today), time: z.string() });
+export function createMealFormSchema(birthDate: LocalDate, today: LocalDate, storedDate?: LocalDate) {
+  return z.object({
+    grams: gramsSchema,
+    date: createEntryDateSchema(birthDate, today, storedDate),
+    time: z.string(),
+  });
 }
 
 export type MealFormValues = z.input<ReturnType<typeof createMealFormSchema>>;
