@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { AccessibilityInfo } from 'react-native';
 
 import { lapsePremium } from '../../test/grantPremium';
 import {
@@ -128,6 +129,15 @@ describe('the paywall', () => {
 
     expectText(expectedTitle);
     expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
+  });
+
+  test.each(['cancel', 'refuse'] as const)('announces the outcome of store mode %s once', async (mode) => {
+    await renderPaywall(mode);
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await pressControl('Continue');
+
+    expect(announceSpy).toHaveBeenCalledTimes(1);
   });
 
   test('a purchase that completes after the timeout is picked up at the next foreground', async () => {

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { closeScreen } from '../../components/closeScreen';
 import { usePreference } from '../../preferences/usePreference';
 import { ENTITLEMENT } from '../entitlement';
-import { OUTCOME_WORDING } from '../StoreNotice';
+import { OUTCOME_WORDING } from '../outcomeWording';
 import { BenefitList } from './BenefitList';
 import { Paywall } from './Paywall';
 import { PaywallLayout } from './PaywallLayout';
