@@ -45,7 +45,7 @@ export const OUTCOME_WORDING: Record<StoreOutcome, Wording> = {
     message: 'Premium cannot be bought or restored in this version of the app.',
   },
   notSaved: {
-    tone: 'danger',
+    tone: 'warning',
     title: 'Your purchase is safe',
     message: 'It could not be saved on this phone. Free some space, then choose Restore purchase.',
   },

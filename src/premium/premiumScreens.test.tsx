@@ -140,6 +140,17 @@ describe('the paywall', () => {
     expect(announceSpy).toHaveBeenCalledTimes(1);
   });
 
+  test('a purchase that could not be saved offers a restore instead of a second purchase', async () => {
+    const app = await renderPaywall('grant');
+    jest.spyOn(app.keyValueStorage, 'multiSet').mockRejectedValueOnce(new Error('ENOSPC'));
+    await pressControl('Continue');
+    expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+
+    await pressControl('Restore purchase');
+
+    expectText('Premium is active');
+  });
+
   test('a purchase that completes after the timeout is picked up at the next foreground', async () => {
     const app = await renderPaywall('grant');
     app.billing.setMode('hang');

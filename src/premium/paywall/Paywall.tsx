@@ -39,8 +39,11 @@ export function Paywall({ reason }: { reason?: PaywallReason }) {
   const product = products.find(({ id }) => id === selectedId) ?? products[0];
   const loadFailure = productsState.status === 'error' ? productsState.failure : null;
   const noticeOutcome = outcome ?? loadFailure;
+  // The owner has paid, so the footer must not offer a second purchase.
+  const isPurchaseUnsaved = outcome === 'notSaved';
 
   function renderPrimaryButton() {
+    if (isPurchaseUnsaved) return <Button label="Restore purchase" onPress={startRestore} />;
     if (product) {
       return (
         <Button
@@ -65,7 +68,7 @@ export function Paywall({ reason }: { reason?: PaywallReason }) {
     );
   }
 
-  const restoreButton = loadFailure !== 'unavailable' && (
+  const restoreButton = loadFailure !== 'unavailable' && !isPurchaseUnsaved && (
     <Button
       variant="text"
       label="Restore purchase"
@@ -83,7 +86,7 @@ export function Paywall({ reason }: { reason?: PaywallReason }) {
           <StoreNotice outcome={noticeOutcome} />
         </ScrollView>
       )}
-      {product && (
+      {product && !isPurchaseUnsaved && (
         <AppText isCentered variant="control" color="textMuted" style={styles.terms}>
           {describeTerms(product)}
         </AppText>
