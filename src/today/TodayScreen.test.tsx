@@ -55,6 +55,14 @@ describe('the ring', () => {
   });
 });
 
+test('the reminder offer is hidden until the meals above it have loaded', async () => {
+  const app = await renderToday();
+  await pressControl('Previous day');
+  failStatements(app, /FROM meals/);
+  await pressControl('Back to today');
+  expect(screen.queryByText('Would reminders help?')).toBeNull();
+});
+
 describe('treats', () => {
   test('have no note at 10% of the target', async () => {
     await renderToday([{ food: TREAT, grams: 6 }]);

@@ -79,7 +79,7 @@ function DayView({ cat, today }: { cat: Cat; today: LocalDate }) {
         )}
         <Divider />
         {state.status === 'ready' && <MealList cat={cat} dayLog={state.data} isToday={isToday} />}
-        {isToday && <ReminderOffer />}
+        {state.status === 'ready' && isToday && <ReminderOffer />}
       </ScreenBody>
     </>
   );
