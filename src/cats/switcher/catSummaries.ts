@@ -1,5 +1,7 @@
 import { getDailyTarget } from '../../calories/targetRepository';
 import type { Reader } from '../../database/statements';
+import { sumKcal } from '../../meals/meal';
+import { listMeals } from '../../meals/mealRepository';
 import type { LocalDate } from '../../utils/localDate';
 import { getLatestWeightEntry } from '../../weight/weightRepository';
 import type { Cat } from '../cat';
@@ -16,15 +18,12 @@ export type CatSummary = {
 async function loadCatSummary(reader: Reader, cat: Cat, today: LocalDate): Promise<CatSummary> {
   const { weightKg, date } = await getLatestWeightEntry(reader, cat.id);
   const target = await getDailyTarget(reader, cat.id, today);
-  const intake = await reader.getFirst<{ kcal: number }>(
-    'SELECT total(kcal) AS kcal FROM meals WHERE catId = ? AND date = ?',
-    [cat.id, today],
-  );
+  const meals = await listMeals(reader, cat.id, today);
   return {
     cat,
     weightKg,
     weightDate: date,
-    kcalEaten: intake?.kcal ?? 0,
+    kcalEaten: sumKcal(meals),
     kcalTarget: target?.kcalTarget ?? null,
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { calculateKcal } from '../../meals/meal';
 import type { Confirmation } from '../../services/dialogs';
 import { parseDecimal } from '../../utils/decimal';
 import { rejectField } from '../../utils/formSchemas';
@@ -136,7 +137,7 @@ export function describeEnergy(values: FoodFormValues): string | null {
   const density = `${kcalPer100g} ${labels.kcalPer100g}`;
   const servingGrams = getServingGrams(values);
   if (servingGrams === null) return density;
-  return `${density} · ${Math.round((kcalPer100g * servingGrams) / 100)} ${labels.kcalPerServing}`;
+  return `${density} · ${Math.round(calculateKcal(servingGrams, kcalPer100g))} ${labels.kcalPerServing}`;
 }
 
 /** Returns null when the density is plausible for the type, or when both are unchanged from `previous`. */
