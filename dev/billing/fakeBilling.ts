@@ -33,7 +33,7 @@ const PURCHASE_STATUSES: Partial<Record<StoreMode, PurchaseStatus>> = {
   defer: 'pending',
 };
 
-/** A store that answers as its mode dictates, and keeps one account's purchase in `storage`. */
+/** A store that responds according to its mode, and keeps one account's purchase in `storage`. */
 export function createFakeBilling(storage: KeyValueStorage) {
   let mode: StoreMode = 'grant';
   let pendingProductId: ProductId | null = null;
@@ -47,7 +47,7 @@ export function createFakeBilling(storage: KeyValueStorage) {
     await storage.multiSet([[STORE_ACCOUNT_KEY, JSON.stringify({ ...(await readAccount()), ...changes })]]);
   }
 
-  async function connect() {
+  async function simulateConnection() {
     if (mode === 'hang') await new Promise(() => undefined);
     if (mode === 'unreachable') throw new Error('The fake store is in mode "unreachable".');
     if (mode === 'unavailable') throw new StoreUnavailableError('The fake store is in mode "unavailable".');
@@ -64,23 +64,23 @@ export function createFakeBilling(storage: KeyValueStorage) {
 
   const billing: Billing = {
     async getProducts() {
-      await connect();
+      await simulateConnection();
       return PRODUCTS;
     },
     async purchase(productId) {
       if (mode === 'hang' || mode === 'defer') pendingProductId = productId;
-      await connect();
+      await simulateConnection();
       const status = PURCHASE_STATUSES[mode] ?? 'purchased';
       if (status === 'purchased') await grantProduct(productId);
       return status;
     },
     async restore() {
-      await connect();
+      await simulateConnection();
       await updateAccount({ isOnDevice: true });
       return readEntitlement();
     },
     async currentEntitlement() {
-      await connect();
+      await simulateConnection();
       return readEntitlement();
     },
   };

@@ -9,7 +9,7 @@ export function PremiumGate({ feature, children }: PropsWithChildren<{ feature: 
   const isAllowed = useIsFeatureAllowed(feature);
   const [wasAllowed, setWasAllowed] = useState(isAllowed);
   if (isAllowed && !wasAllowed) setWasAllowed(true);
-  // Saving the first cat or report spends the free allowance while its screen is still open.
+  // Saving the first cat or report exhausts the free allowance while its screen is still open.
   const isOpen = hasFreeAllowance(feature) ? wasAllowed : isAllowed;
   return isOpen ? children : <Paywall reason={feature} />;
 }

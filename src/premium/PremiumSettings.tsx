@@ -14,7 +14,7 @@ import { useUpgradeAction } from './useUpgradeAction';
 function describeStatus(entitlement: Entitlement, isFreeReportUsed: boolean) {
   const { premium, productId } = entitlement;
   if (premium) {
-    const terms = productId === 'lifetime' ? 'nothing renews' : 'managed in your store account';
+    const terms = productId === 'lifetime' ? 'nothing renews' : 'manage or cancel it in your store account';
     return {
       title: 'Premium is active',
       subtitle: productId && `${PLAN_LABELS[productId].name} plan, ${terms}`,

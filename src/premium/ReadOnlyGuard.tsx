@@ -34,7 +34,7 @@ export function ReadOnlyGuard({ title, cat, children }: PropsWithChildren<Props>
   // An edit form loads `cat` once, so the prop misses an unarchiving.
   const currentCat = useCats().find(({ id }) => id === cat.id) ?? cat;
   const isEditable = useIsCatEditable(currentCat);
-  // An open form survives a lapse, so that nothing typed is lost; its write is refused instead.
+  // An open form stays mounted after a lapse, so that nothing typed is lost; its write is refused instead.
   const [wasEditable, setWasEditable] = useState(isEditable);
   if (isEditable && !wasEditable) setWasEditable(true);
   return wasEditable ? children : <ReadOnlySheet title={title} cat={currentCat} />;

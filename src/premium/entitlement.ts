@@ -15,7 +15,7 @@ export type Entitlement = z.infer<typeof entitlementSchema>;
 /** Preferences with this prefix describe the purchase, so Delete all and backups leave them alone. */
 export const PREMIUM_KEY_PREFIX = 'premium.';
 
-/** The store's last answer. */
+/** The store's last response. */
 export const ENTITLEMENT: Preference<Entitlement> = {
   key: `${PREMIUM_KEY_PREFIX}entitlement`,
   schema: entitlementSchema,

@@ -29,11 +29,11 @@ function getEntitlement({ preferences }) {
   return preferences.get(ENTITLEMENT);
 }
 
-/** Makes the next call of `method` wait, and returns the function that answers it. */
-function deferAnswer(billing, method) {
-  let resolveAnswer;
-  jest.spyOn(billing, method).mockReturnValueOnce(new Promise((resolve) => (resolveAnswer = resolve)));
-  return resolveAnswer;
+/** Makes the next call of `method` wait, and returns the function that resolves it. */
+function deferResponse(billing, method) {
+  let resolveResponse;
+  jest.spyOn(billing, method).mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
+  return resolveResponse;
 }
 
 async function advanceAndResolve(pendingResult, durationMs) {
@@ -91,8 +91,8 @@ describe('purchaseProduct', () => {
     expect(getEntitlement(context)).toEqual(ENTITLEMENT.defaultValue);
   });
 
-  test('an answer after the timeout still grants premium', async () => {
-    const resolvePurchase = deferAnswer(context.billing, 'purchase');
+  test('a response after the timeout still grants premium', async () => {
+    const resolvePurchase = deferResponse(context.billing, 'purchase');
     await advanceAndResolve(purchaseProduct(context, 'yearly'), TRANSACTION_TIMEOUT_MS);
 
     resolvePurchase('purchased');
@@ -154,7 +154,7 @@ describe('refreshEntitlement', () => {
     expect(getEntitlement(context)).toEqual(expected);
   });
 
-  test('the answer of the store ends premium', async () => {
+  test('the response of the store ends premium', async () => {
     await grantPremium(context);
     await context.billing.lapsePurchase();
 
@@ -168,8 +168,8 @@ describe('refreshEntitlement', () => {
     expect(hasLapsed(getEntitlement(context))).toBe(false);
   });
 
-  test('an answer that predates a purchase does not revoke it', async () => {
-    const resolveEntitlement = deferAnswer(context.billing, 'currentEntitlement');
+  test('a response that predates a purchase does not revoke it', async () => {
+    const resolveEntitlement = deferResponse(context.billing, 'currentEntitlement');
     const pendingRefresh = refreshEntitlement(context);
     await purchaseProduct(context, 'yearly');
 

@@ -38,14 +38,14 @@ async function runStoreRequest<Result>(
   }
 }
 
-/** Caches the store's answer, and resolves to false if the write fails. */
-async function saveEntitlement({ preferences, clock }: StoreContext, answer: StoreEntitlement) {
+/** Caches the store's response, and resolves to false if the write fails. */
+async function saveEntitlement({ preferences, clock }: StoreContext, response: StoreEntitlement) {
   const cached = preferences.get(ENTITLEMENT);
-  if (!answer && !cached.premium) return true;
+  if (!response && !cached.premium) return true;
   try {
     await preferences.set(ENTITLEMENT, {
-      premium: answer !== null,
-      productId: answer?.productId ?? cached.productId,
+      premium: response !== null,
+      productId: response?.productId ?? cached.productId,
       lastVerifiedAt: clock.now().toISOString(),
     });
     return true;
@@ -75,18 +75,18 @@ export async function purchaseProduct(context: StoreContext, productId: ProductI
 
 export function restorePurchase(context: StoreContext): Promise<StoreOutcome> {
   return runStoreRequest(async () => {
-    const answer = await context.billing.restore();
-    const isSaved = await saveEntitlement(context, answer);
-    if (!answer) return 'nothingToRestore';
+    const response = await context.billing.restore();
+    const isSaved = await saveEntitlement(context, response);
+    if (!response) return 'nothingToRestore';
     return isSaved ? 'restored' : 'notSaved';
   }, TRANSACTION_TIMEOUT_MS);
 }
 
-/** Updates the cached entitlement from the store. Without an answer, the cache stays as it is. */
+/** Updates the cached entitlement from the store. Without a response, the cache stays as it is. */
 export async function refreshEntitlement(context: StoreContext): Promise<void> {
   const cachedAtRequest = context.preferences.get(ENTITLEMENT);
-  const answer = await context.billing.currentEntitlement().catch(() => undefined);
-  // The store's payment sheet triggers a foreground refresh, whose answer can predate the purchase.
+  const response = await context.billing.currentEntitlement().catch(() => undefined);
+  // The store's payment sheet triggers a foreground refresh, whose response can predate the purchase.
   const isOutdated = context.preferences.get(ENTITLEMENT) !== cachedAtRequest;
-  if (answer !== undefined && !isOutdated) await saveEntitlement(context, answer);
+  if (response !== undefined && !isOutdated) await saveEntitlement(context, response);
 }

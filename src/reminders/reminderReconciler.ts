@@ -19,7 +19,7 @@ function isSameReminder(left: Reminder, right: Reminder): boolean {
 export function createReminderReconciler(context: DataContext & { notifications: Notifications }) {
   const { notifications } = context;
   const enqueueTask = createTaskQueue();
-  let waitingRun: Promise<void> | null = null;
+  let queuedRun: Promise<void> | null = null;
   // A force stop on Android cancels the alarms but leaves them listed, so the first run schedules all again.
   let isPendingListReliable = false;
 
@@ -50,10 +50,10 @@ export function createReminderReconciler(context: DataContext & { notifications:
 
   return function reconcileReminders(): Promise<void> {
     // A run that has not started yet will read the latest state, so callers share it.
-    waitingRun ??= enqueueTask(() => {
-      waitingRun = null;
+    queuedRun ??= enqueueTask(() => {
+      queuedRun = null;
       return applyPlan();
     });
-    return waitingRun;
+    return queuedRun;
   };
 }

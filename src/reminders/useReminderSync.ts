@@ -40,17 +40,17 @@ function useReminderReconciliation() {
   const showSnackbar = useShowSnackbar();
   const today = useToday();
   const reconcileReminders = useMemo(() => createReminderReconciler(services), [services]);
-  const isFailureReported = useRef(false);
+  const isFailureReportedRef = useRef(false);
 
   useEffect(() => {
     // Consecutive failures are reported once, so that they do not replace each later Undo message.
     async function syncReminders() {
       try {
         await reconcileReminders();
-        isFailureReported.current = false;
+        isFailureReportedRef.current = false;
       } catch {
-        if (isFailureReported.current) return;
-        isFailureReported.current = true;
+        if (isFailureReportedRef.current) return;
+        isFailureReportedRef.current = true;
         showSnackbar({
           text: 'Your reminders could not be updated.',
           action: { label: 'Try again', onPress: retrySync },
@@ -58,7 +58,7 @@ function useReminderReconciliation() {
       }
     }
     function retrySync() {
-      isFailureReported.current = false;
+      isFailureReportedRef.current = false;
       void syncReminders();
     }
 

@@ -16,8 +16,8 @@ const TIP_OUTLINE_DIAMETER = STROKE_WIDTH + 4;
 const ARC_DASHES = [CIRCUMFERENCE, CIRCUMFERENCE];
 /** With a round cap, a dash this short is a dot. */
 const TIP_DASHES = [0.01, CIRCUMFERENCE];
-/** Keeps a gap between the ends of the second lap, however large the excess is. */
-const MAX_SECOND_LAP_FRACTION = 0.93;
+/** Keeps a gap between the ends of the second revolution, however large the excess is. */
+const MAX_EXCESS_FRACTION = 0.93;
 const ANIMATION_DURATION_MS = 450;
 
 const RING_GEOMETRY = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none' };
@@ -26,7 +26,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 type ArcProps = {
   fraction: number;
   color: string;
-  /** Draws only a larger dot at the arc's end, which separates the second lap from the first. */
+  /** Draws only a larger dot at the arc's end, which separates the second revolution from the first. */
   isTipOutline?: boolean;
 };
 
@@ -55,11 +55,11 @@ function Arc({ fraction, color, isTipOutline }: ArcProps) {
 
 type Props = { kcalEaten: number; kcalTarget: number; color: ColorName; size: number };
 
-/** One lap is the target. Calories beyond it are drawn as a second lap. */
+/** One revolution is the target. Calories beyond it are drawn as a second revolution. */
 export function CalorieRing({ kcalEaten, kcalTarget, color, size }: Props) {
   const colors = useColors();
-  const lapCount = kcalEaten / kcalTarget;
-  const secondLapFraction = Math.min(Math.max(0, lapCount - 1), MAX_SECOND_LAP_FRACTION);
+  const revolutionCount = kcalEaten / kcalTarget;
+  const excessFraction = Math.min(Math.max(0, revolutionCount - 1), MAX_EXCESS_FRACTION);
   return (
     <View
       accessible
@@ -70,9 +70,9 @@ export function CalorieRing({ kcalEaten, kcalTarget, color, size }: Props) {
       <View style={styles.drawing}>
         <Svg width={size} height={size} viewBox={`0 0 ${VIEW_SIZE} ${VIEW_SIZE}`}>
           <Circle {...RING_GEOMETRY} stroke={colors.divider} strokeWidth={STROKE_WIDTH} />
-          <Arc fraction={Math.min(lapCount, 1)} color={colors[color]} />
-          <Arc isTipOutline fraction={secondLapFraction} color={colors.background} />
-          <Arc fraction={secondLapFraction} color={colors[color]} />
+          <Arc fraction={Math.min(revolutionCount, 1)} color={colors[color]} />
+          <Arc isTipOutline fraction={excessFraction} color={colors.background} />
+          <Arc fraction={excessFraction} color={colors[color]} />
         </Svg>
       </View>
       <AppText isNumeric variant="title">

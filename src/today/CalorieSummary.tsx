@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: SPACING.md, padding: GUTTER },
   row: { flexDirection: 'row', gap: 0 },
   separator: { width: 1, height: 96, marginHorizontal: '6%' },
-  // The negative margin takes back the empty part of the target's touch area.
+  // The negative margin offsets the empty part of the target's touch area.
   balance: { flexShrink: 1, marginBottom: -SPACING.md },
   badge: {
     flexDirection: 'row',

@@ -25,7 +25,7 @@ function CatList({ summaries }: { summaries: readonly CatSummary[] }) {
   const selectedCatId = useSelectedCat()?.id;
   const activeSummaries = summaries.filter(({ cat }) => !cat.archived);
   const archivedSummaries = summaries.filter(({ cat }) => cat.archived);
-  // With nothing to switch between, the owner came for the actions.
+  // With at most one active cat there is no choice to make, so the first row starts expanded.
   const [expandedCatId, setExpandedCatId] = useState(
     activeSummaries.length <= 1 ? (activeSummaries[0] ?? archivedSummaries[0])?.cat.id : undefined,
   );

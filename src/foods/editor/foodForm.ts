@@ -70,17 +70,17 @@ export function getEnergyUnitLabels(values: FoodFormValues): Record<EnergyUnit, 
   };
 }
 
-function keepInRange(value: number | null, { min, max }: { min: number; max: number }): number | null {
+function filterByRange(value: number | null, { min, max }: { min: number; max: number }): number | null {
   return value !== null && value >= min && value <= max ? value : null;
 }
 
 function getServingGrams(values: FoodFormValues): number | null {
-  return keepInRange(parseDecimal(values.servingGrams), SERVING_GRAMS_RANGE);
+  return filterByRange(parseDecimal(values.servingGrams), SERVING_GRAMS_RANGE);
 }
 
 function getKcalPer100g(values: FoodFormValues): number | null {
   const kcalPer100g = convertToKcalPer100g(values.energy, values.energyUnit, getServingGrams(values));
-  return keepInRange(kcalPer100g, KCAL_PER_100G_RANGE);
+  return filterByRange(kcalPer100g, KCAL_PER_100G_RANGE);
 }
 
 function parseText(field: 'name' | 'brand', text: string, context: z.RefinementCtx): string {
