@@ -16,13 +16,13 @@ const NAMES = [
   'error',
 ];
 
-it.each(NAMES)('hides the %s illustration from screen readers', (name) => {
+test.each(NAMES)('hides the %s illustration from screen readers', (name) => {
   render(<Illustration name={name} />);
 
   expect(screen.toJSON().props['aria-hidden']).toBe(true);
 });
 
-it('hides the cat mark from screen readers', () => {
+test('hides the cat mark from screen readers', () => {
   render(<CatMark size={24} color="black" backgroundColor="white" />);
 
   expect(screen.toJSON().props['aria-hidden']).toBe(true);

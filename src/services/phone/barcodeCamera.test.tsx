@@ -19,7 +19,7 @@ async function emitReady(view, lenses) {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('reads the permission without requesting it', async () => {
+test('reads the permission without requesting it', async () => {
   jest.spyOn(Camera, 'getCameraPermissionsAsync').mockResolvedValue({ status: 'undetermined' });
   const request = jest.spyOn(Camera, 'requestCameraPermissionsAsync');
 
@@ -27,23 +27,23 @@ it('reads the permission without requesting it', async () => {
   expect(request).not.toHaveBeenCalled();
 });
 
-it('resolves to the result of the permission request', async () => {
+test('resolves to the result of the permission request', async () => {
   jest.spyOn(Camera, 'requestCameraPermissionsAsync').mockResolvedValue({ status: 'denied' });
 
   expect(await camera.requestPermission()).toBe('denied');
 });
 
-it('scans only the four retail symbologies', () => {
+test('scans only the four retail symbologies', () => {
   const { view } = renderPreview();
 
   expect(view.props.barcodeScannerSettings.barcodeTypes).toEqual(['ean13', 'ean8', 'upc_a', 'upc_e']);
 });
 
-it('enables the torch', () => {
+test('enables the torch', () => {
   expect(renderPreview(true).view.props.enableTorch).toBe(true);
 });
 
-it('reports the code and its symbology', () => {
+test('reports the code and its symbology', () => {
   const { view, onScan } = renderPreview();
 
   fireEvent(view, 'barcodeScanned', { data: '04252614', type: 'upc_e' });
@@ -51,7 +51,7 @@ it('reports the code and its symbology', () => {
   expect(onScan).toHaveBeenCalledWith('04252614', 'upc_e');
 });
 
-it('reports a mount error as unavailable', () => {
+test('reports a mount error as unavailable', () => {
   const { view, onUnavailable } = renderPreview();
 
   fireEvent(view, 'mountError', { message: 'Camera could not be started' });
@@ -59,7 +59,7 @@ it('reports a mount error as unavailable', () => {
   expect(onUnavailable).toHaveBeenCalled();
 });
 
-it('reports an empty lens list as unavailable only on iOS, where the list is implemented', async () => {
+test('reports an empty lens list as unavailable only on iOS, where the list is implemented', async () => {
   const { view, onUnavailable } = renderPreview();
 
   await emitReady(view, []);
@@ -67,7 +67,7 @@ it('reports an empty lens list as unavailable only on iOS, where the list is imp
   expect(onUnavailable).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0);
 });
 
-it('stays available when the device has a lens', async () => {
+test('stays available when the device has a lens', async () => {
   const { view, onUnavailable } = renderPreview();
 
   await emitReady(view, ['Back Camera']);
