@@ -75,16 +75,20 @@ test.describe('after a change of time zone', () => {
 
   test('a meal at 23:30 on 10 March in Los Angeles stays there in Berlin', async ({ app }) => {
     const session = await app.page.context().newCDPSession(app.page);
-    const instant = '2027-03-10T23:30:00-08:00';
-    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Los_Angeles' });
-    await app.setTime(instant);
+    // The app reloads itself after a zone change, which would reset the adjusted clock.
+    async function restartInTimeZone(timezoneId: string) {
+      await session.send('Emulation.setTimezoneOverride', { timezoneId });
+      await app.open();
+      await app.setTime('2027-03-10T23:30:00-08:00');
+    }
+
+    await restartInTimeZone('America/Los_Angeles');
     await app.seedCat();
     await logTypicalDryFood(app, '25');
     await app.expectText('Today, Mar 10');
     await expectKcalEaten(app, 93);
 
-    await session.send('Emulation.setTimezoneOverride', { timezoneId: 'Europe/Berlin' });
-    await app.setTime(instant);
+    await restartInTimeZone('Europe/Berlin');
     await app.expectText('Today, Mar 11');
     await expectKcalEaten(app, 0);
 

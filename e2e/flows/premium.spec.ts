@@ -45,6 +45,8 @@ test('three cats through a lapse and a renewal', async ({ app }) => {
     await fillAndSaveCat(app, 'Pixel', '3');
     await app.expectText('Target 190 kcal');
     await app.open();
+    // `open` resets the clock, which would date the later weigh-in before Biscuit's first one.
+    await app.setTime('2027-01-10T16:00:00');
     await app.expectText('Target 190 kcal');
   });
 
