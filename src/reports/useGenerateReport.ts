@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Cat } from '../cats/cat';
+import { useRunExclusive } from '../components/useRunExclusive';
 import { useRunGated } from '../premium/useRunGated';
 import { useServices } from '../services/ServicesContext';
 import { getUserMessage } from '../utils/errors';
@@ -14,14 +15,11 @@ const FAILURE_MESSAGE = 'The report could not be made. Check your free storage a
 export function useGenerateReport(cat: Cat, onGenerated: () => void) {
   const services = useServices();
   const runGated = useRunGated('report');
+  const runExclusive = useRunExclusive();
   const [isGenerating, setIsGenerating] = useState(false);
   const [failureMessage, setFailureMessage] = useState<string | null>(null);
-  // A second tap can arrive before `isGenerating` has rendered.
-  const isLockedRef = useRef(false);
 
   async function generateAndOpen(input: ReportInput) {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
     setIsGenerating(true);
     setFailureMessage(null);
     try {
@@ -32,13 +30,12 @@ export function useGenerateReport(cat: Cat, onGenerated: () => void) {
     } catch (error) {
       setFailureMessage(getUserMessage(error, FAILURE_MESSAGE));
     }
-    isLockedRef.current = false;
     setIsGenerating(false);
   }
 
   function requestReport(input: ReportInput) {
     Keyboard.dismiss();
-    runGated(() => void generateAndOpen(input));
+    runGated(() => void runExclusive(() => generateAndOpen(input)));
   }
 
   return { requestReport, isGenerating, failureMessage };

@@ -1,29 +1,22 @@
-import { useRef } from 'react';
-
 import { useRunAction } from '../components/useRunAction';
+import { useRunExclusive } from '../components/useRunExclusive';
 import { useServices } from '../services/ServicesContext';
 import { formatPeriod } from './periodText';
 import { deleteReport } from './reportCommands';
 import { exportReportPdf } from './reportFiles';
 import type { Report } from './reportRepository';
 
-/** The actions on a stored report. Each reports its failure in the snackbar and resolves to its success. */
+/** The actions on a stored report. Each reports its failure in the snackbar. `confirmAndDelete` resolves to its success. */
 export function useReportActions(catName: string) {
   const services = useServices();
   const { files, shareSheet, pdfPrinter, dialogs } = services;
   const runAction = useRunAction();
   // The share sheet and the print dialog both reject a second request while they are open.
-  const isSendingRef = useRef(false);
+  const runExclusive = useRunExclusive();
 
-  async function sendPdf(report: Report, sendFile: (uri: string) => Promise<void>, failureMessage: string) {
-    if (isSendingRef.current) return false;
-    isSendingRef.current = true;
-    const isSent = await runAction(
-      async () => sendFile(await exportReportPdf(files, report, catName)),
-      failureMessage,
-    );
-    isSendingRef.current = false;
-    return isSent;
+  function sendPdf(report: Report, sendFile: (uri: string) => Promise<void>, failureMessage: string) {
+    const exportAndSend = async () => sendFile(await exportReportPdf(files, report, catName));
+    return runExclusive(() => runAction(exportAndSend, failureMessage));
   }
 
   async function confirmAndDelete(report: Report) {
