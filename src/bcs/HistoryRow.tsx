@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { SwipeableRow } from '../components/SwipeableRow';
-import { useRunAction } from '../components/useRunAction';
 import { RADII } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { formatDayLabel } from '../utils/dateFormat';
@@ -31,11 +30,8 @@ function ScoreBadge({ score }: { score: number }) {
 
 export const HistoryRow = memo(function HistoryRow({ entry, today, isEditable, showsPhotoIcon }: Props) {
   const deleteEntry = useDeleteBcsEntry();
-  const runAction = useRunAction();
   const date = formatDayLabel(entry.date, today);
   const editEntry = () => router.navigate({ pathname: '/log-bcs', params: { entryId: entry.id } });
-  const removeEntry = () =>
-    runAction(() => deleteEntry(entry), 'That could not be deleted. Please try again.');
 
   return (
     <SwipeableRow
@@ -48,7 +44,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, today, isEditable, s
         .join(', ')}
       deleteLabel={`Delete score of ${date}`}
       onPress={isEditable ? editEntry : undefined}
-      onDelete={isEditable ? removeEntry : undefined}
+      onDelete={isEditable ? () => deleteEntry(entry) : undefined}
     />
   );
 });

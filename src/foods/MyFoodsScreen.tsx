@@ -7,7 +7,6 @@ import { EmptyState } from '../components/EmptyState';
 import { QueryView } from '../components/QueryView';
 import { Sheet } from '../components/Sheet';
 import { SwipeableRow } from '../components/SwipeableRow';
-import { useRunAction } from '../components/useRunAction';
 import { useQuery } from '../database/useQuery';
 import { describeFood } from '../meals/mealText';
 import type { Food } from './food';
@@ -17,7 +16,6 @@ import { useDeleteFood } from './useDeleteFood';
 
 function OwnerFoodRow({ food, mealParams }: { food: Food; mealParams: MealParams }) {
   const deleteFood = useDeleteFood();
-  const runAction = useRunAction();
   return (
     <SwipeableRow
       title={food.name}
@@ -36,7 +34,7 @@ function OwnerFoodRow({ food, mealParams }: { food: Food; mealParams: MealParams
       }
       onPress={() => router.navigate({ pathname: '/food-editor', params: { foodId: food.id } })}
       deleteLabel={`Delete ${food.name}`}
-      onDelete={() => runAction(() => deleteFood(food), 'This could not be deleted. Please try again.')}
+      onDelete={() => deleteFood(food)}
     />
   );
 }

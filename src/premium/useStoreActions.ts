@@ -1,5 +1,6 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 
+import { useRunExclusive } from '../components/useRunExclusive';
 import type { ProductId } from '../services/billing';
 import { useServices } from '../services/ServicesContext';
 import { purchaseProduct, restorePurchase, type StoreOutcome } from './storeRequests';
@@ -11,16 +12,12 @@ export function useStoreActions(onSuccess?: (outcome: StoreOutcome) => void) {
   const services = useServices();
   const [runningAction, setRunningAction] = useState<StoreAction | null>(null);
   const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
-  // A second tap can arrive before `runningAction` has rendered.
-  const isLockedRef = useRef(false);
+  const runExclusive = useRunExclusive();
 
   async function runAction(action: StoreAction, request: () => Promise<StoreOutcome>) {
-    if (isLockedRef.current) return;
-    isLockedRef.current = true;
     setRunningAction(action);
     setOutcome(null);
     const result = await request();
-    isLockedRef.current = false;
     setRunningAction(null);
     setOutcome(result);
     if (result === 'purchased' || result === 'restored') {
@@ -34,7 +31,7 @@ export function useStoreActions(onSuccess?: (outcome: StoreOutcome) => void) {
     outcome,
     clearOutcome: () => setOutcome(null),
     startPurchase: (productId: ProductId) =>
-      runAction('purchase', () => purchaseProduct(services, productId)),
-    startRestore: () => runAction('restore', () => restorePurchase(services)),
+      runExclusive(() => runAction('purchase', () => purchaseProduct(services, productId))),
+    startRestore: () => runExclusive(() => runAction('restore', () => restorePurchase(services))),
   };
 }

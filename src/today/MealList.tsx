@@ -6,7 +6,6 @@ import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { SectionHeader } from '../components/SectionHeader';
 import { SwipeableRow } from '../components/SwipeableRow';
-import { useRunAction } from '../components/useRunAction';
 import type { DayLog } from '../meals/dayLog';
 import type { Meal } from '../meals/meal';
 import { formatGrams, formatKcal } from '../meals/mealText';
@@ -19,11 +18,10 @@ import { formatTime } from '../utils/dateFormat';
 function MealRow({ meal, isEditable }: { meal: Meal; isEditable: boolean }) {
   const { locale } = useServices();
   const deleteMeal = useDeleteMeal();
-  const runAction = useRunAction();
   const time = formatTime(meal.time, locale.uses24HourClock);
   const editProps = isEditable && {
     onPress: () => router.navigate({ pathname: '/meal-amount', params: { mealId: meal.id } }),
-    onDelete: () => runAction(() => deleteMeal(meal), 'This could not be deleted. Please try again.'),
+    onDelete: () => deleteMeal(meal),
   };
   return (
     <SwipeableRow

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'rea
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { useServices } from '../../services/ServicesContext';
-import { getUserMessage } from '../../utils/errors';
+import { DELETE_FAILURE_MESSAGE, getUserMessage } from '../../utils/errors';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { closeScreen } from '../closeScreen';
@@ -12,7 +12,6 @@ import { describeInvalidFields, InvalidFieldLabelsContext } from './invalidField
 import { useDiscardGuard } from './useDiscardGuard';
 
 const SAVE_FAILURE_MESSAGE = 'This could not be saved. What you entered is still here, so you can try again.';
-const DELETE_FAILURE_MESSAGE = 'This could not be deleted. Please try again.';
 
 /** Resolving to `cancelled` keeps the form open, as after a declined confirmation. */
 export type SubmitResult = Promise<'cancelled' | void>;

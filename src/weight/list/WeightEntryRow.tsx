@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { SwipeableRow } from '../../components/SwipeableRow';
-import { useRunAction } from '../../components/useRunAction';
 import { SPACING } from '../../theme/tokens';
 import { formatDate, formatFullDate } from '../../utils/dateFormat';
 import { formatSignedDifference, formatWeight, type WeightUnit } from '../../utils/units';
@@ -16,9 +15,7 @@ type Props = { row: EntryRow; unit: WeightUnit; isEditable: boolean };
 export const WeightEntryRow = memo(function WeightEntryRow({ row, unit, isEditable }: Props) {
   const { entry, changeKg } = row;
   const deleteEntry = useDeleteWeightEntry();
-  const runAction = useRunAction();
   const openEditor = () => router.navigate({ pathname: '/log-weight', params: { entryId: entry.id } });
-  const runDelete = () => runAction(() => deleteEntry(entry), 'That could not be deleted. Please try again.');
   return (
     <SwipeableRow
       title={formatDate(entry.date, 'EEE, MMM d')}
@@ -37,7 +34,7 @@ export const WeightEntryRow = memo(function WeightEntryRow({ row, unit, isEditab
       }
       deleteLabel={`Delete weigh-in of ${formatFullDate(entry.date)}`}
       onPress={isEditable ? openEditor : undefined}
-      onDelete={isEditable ? runDelete : undefined}
+      onDelete={isEditable ? () => deleteEntry(entry) : undefined}
     />
   );
 });
