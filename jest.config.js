@@ -32,6 +32,8 @@ function createProject(displayName, platform, testMatch) {
 
 module.exports = {
   testTimeout: 180_000,
+  // Each screen test file loads the whole app, so a worker that has grown is restarted.
+  workerIdleMemoryLimit: '1.5GB',
   projects: [
     createProject('ios', 'ios', ['**/*.test.ts', '**/*.test.tsx']),
     createProject('android', 'android', ['**/*.test.tsx']),
