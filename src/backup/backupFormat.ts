@@ -11,6 +11,7 @@ import {
 } from '../cats/cat';
 import { FOOD_TYPES, KCAL_PER_100G_RANGE, SERVING_UNITS } from '../foods/food';
 import { MAX_GRAMS, MIN_GRAMS } from '../meals/meal';
+import { LOCAL_TIME_PATTERN } from '../utils/localDate';
 import { countCharacters } from '../utils/text';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '../weight/weightEntry';
 import { settingsSchema } from './backupSettings';
@@ -60,7 +61,7 @@ export const CAT_RECORD_SCHEMAS = {
     grams: createRangeSchema(MIN_GRAMS, MAX_GRAMS),
     kcal: createRangeSchema(0, 7000),
     date,
-    time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time such as 08:30'),
+    time: z.string().regex(LOCAL_TIME_PATTERN, 'must be a time such as 08:30'),
     createdAt: timestamp,
   }),
 };

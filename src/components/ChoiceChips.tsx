@@ -5,7 +5,7 @@ import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import type { ChoiceProps } from './SegmentedControl';
-import { Touchable } from './Touchable';
+import { RadioOption } from './RadioOption';
 
 /** One choice among options that are too many or too long for one row. */
 export function ChoiceChips<Value extends string | number>({
@@ -20,12 +20,11 @@ export function ChoiceChips<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.accessibilityLabel ?? option.label}
-            onPress={() => onChange(option.value)}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             style={[styles.chip, { backgroundColor: isSelected ? colors.primaryTint : colors.surfaceMuted }]}
           >
             {isSelected && <Icon name="checkmark" size={16} color="onPrimaryTint" />}
@@ -37,7 +36,7 @@ export function ChoiceChips<Value extends string | number>({
             >
               {option.label}
             </AppText>
-          </Touchable>
+          </RadioOption>
         );
       })}
     </View>

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../theme/tokens';
 import { useColors } from '../theme/useColors';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
-
-export type Option<Value> = { value: Value; label: string; accessibilityLabel?: string };
+import { RadioOption, type Option } from './RadioOption';
 
 export type ChoiceProps<Value> = {
   /** The accessible name of the group. */
@@ -39,12 +37,11 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <Touchable
+          <RadioOption
             key={option.value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={option.accessibilityLabel ?? option.label}
-            onPress={() => onChange(option.value)}
+            option={option}
+            isSelected={isSelected}
+            onSelect={onChange}
             style={styles.segment}
           >
             <View
@@ -57,7 +54,7 @@ export function SegmentedControl<Value extends string | number>({
                 {option.label}
               </AppText>
             </View>
-          </Touchable>
+          </RadioOption>
         );
       })}
     </View>

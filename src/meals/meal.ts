@@ -24,8 +24,8 @@ export function calculateKcal(grams: number, kcalPer100g: number): number {
   return roundToDigits((grams * kcalPer100g) / 100, 2);
 }
 
-export function sumKcal(meals: readonly Meal[]): number {
-  return meals.reduce((total, meal) => total + meal.kcal, 0);
+export function sumKcal(items: readonly { kcal: number }[]): number {
+  return items.reduce((total, { kcal }) => total + kcal, 0);
 }
 
 export function isValidGrams(grams: number): boolean {

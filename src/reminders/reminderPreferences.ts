@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import type { Preference, Preferences } from '../preferences/preferences';
 import { createTaskQueue } from '../utils/taskQueue';
+import { LOCAL_TIME_PATTERN } from '../utils/localDate';
 
-const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+const timeSchema = z.string().regex(LOCAL_TIME_PATTERN);
 
 const scheduleSchema = z.object({
   feedingEnabled: z.boolean(),

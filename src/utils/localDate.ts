@@ -7,6 +7,8 @@ export type LocalDate = string;
 /** A wall-clock time without a time zone, as `HH:mm`. */
 export type LocalTime = string;
 
+export const LOCAL_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
+
 const MS_PER_DAY = 86_400_000;
 
 export function toLocalDate(instant: Date): LocalDate {

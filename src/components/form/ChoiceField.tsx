@@ -1,7 +1,8 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
 import { ChoiceChips } from '../ChoiceChips';
-import { SegmentedControl, type Option } from '../SegmentedControl';
+import type { Option } from '../RadioOption';
+import { SegmentedControl } from '../SegmentedControl';
 import { Field } from './Field';
 import type { FieldProps } from './fieldProps';
 

@@ -1,4 +1,5 @@
 import { FOOD_TYPE_LABELS } from '../../foods/food';
+import { sumKcal } from '../../meals/meal';
 import { formatCount } from '../../utils/text';
 import { toWholePercent } from '../compliance';
 import type { FoodTotal } from '../reportData';
@@ -10,10 +11,6 @@ const MAX_ROW_COUNT = 4;
 const FIGURES_WIDTH = 76;
 
 type FoodRow = { name: string; typeLabel: string | null; kcal: number };
-
-function sumKcal(foods: readonly FoodTotal[]): number {
-  return foods.reduce((total, { kcal }) => total + kcal, 0);
-}
 
 /** If there are more foods than rows, the last row counts the rest. */
 function listFoodRows(foods: readonly FoodTotal[]): FoodRow[] {
